@@ -1,0 +1,3 @@
+/** Texts that several screens show. */
+export const INTERNET_REQUIRED_MESSAGE = 'Internet connection required';
+export const LOW_ACCURACY_MESSAGE = 'Low GPS accuracy';

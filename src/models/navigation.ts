@@ -1,0 +1,35 @@
+import type { NavigatorScreenParams } from '@react-navigation/native';
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import type { NearbyMemory } from '@thenabouts/domain';
+
+export type TabParamList = {
+  Map: undefined;
+  MyMemories: undefined;
+  ReviewQueue: undefined;
+  Account: undefined;
+};
+
+export type RootStackParamList = {
+  Tabs: NavigatorScreenParams<TabParamList> | undefined;
+  /** After signing in, the screen gives way to `nextScreen`, or else goes back. */
+  SignIn: { nextScreen?: 'Editor'; code?: string } | undefined;
+  Camera: { target: NearbyMemory };
+  /** Without `memoryId` the editor starts a new memory. */
+  Editor: { memoryId?: string };
+  /** An owner's view of one memory: status, history and next step. */
+  MemoryDetail: { memoryId: string };
+  Review: { memoryId: string };
+};
+
+export type RootScreenProps<Name extends keyof RootStackParamList> = NativeStackScreenProps<
+  RootStackParamList,
+  Name
+>;
+
+declare global {
+  // eslint-disable-next-line @typescript-eslint/no-namespace -- React Navigation's typing hook.
+  namespace ReactNavigation {
+    // eslint-disable-next-line @typescript-eslint/no-empty-object-type
+    interface RootParamList extends RootStackParamList {}
+  }
+}
