@@ -1,0 +1,12 @@
+/** Keys of the server data cache. Invalidating a key covers every key that starts with it. */
+export const queryKeys = {
+  nearby: ['nearby'],
+  profile: ['profile'],
+  ownMemories: ['ownMemories'],
+  moderation: ['moderation'],
+  pendingMemories: ['moderation', 'pending'],
+  reportedMemories: ['moderation', 'reported'],
+  forMemory: (id: string) => ['memory', id],
+  forHistory: (id: string) => ['memory', id, 'history'],
+  forPlaceSearch: (query: string) => ['placeSearch', query],
+} as const;
