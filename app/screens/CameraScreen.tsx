@@ -1,0 +1,9 @@
+import { LargeTitle, Screen } from '@/components/common';
+
+export function CameraScreen() {
+  return (
+    <Screen>
+      <LargeTitle title="Camera" />
+    </Screen>
+  );
+}

@@ -1,0 +1,9 @@
+import { LargeTitle, Screen } from '@/components/common';
+
+export function MemoryDetailScreen() {
+  return (
+    <Screen>
+      <LargeTitle title="MemoryDetail" />
+    </Screen>
+  );
+}

@@ -1,0 +1,9 @@
+import { LargeTitle, Screen } from '@/components/common';
+
+export function MyMemoriesScreen() {
+  return (
+    <Screen>
+      <LargeTitle title="MyMemories" />
+    </Screen>
+  );
+}

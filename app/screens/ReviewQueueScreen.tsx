@@ -1,0 +1,9 @@
+import { LargeTitle, Screen } from '@/components/common';
+
+export function ReviewQueueScreen() {
+  return (
+    <Screen>
+      <LargeTitle title="ReviewQueue" />
+    </Screen>
+  );
+}

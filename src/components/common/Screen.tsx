@@ -1,0 +1,138 @@
+import type { PropsWithChildren, ReactNode, Ref } from 'react';
+import {
+  KeyboardAvoidingView,
+  ScrollView,
+  StyleSheet,
+  View,
+  type ScrollViewProps,
+} from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { OVERLAY_MAX_FONT_SCALE, sizes, spacing } from '@/constants/theme';
+import { FontScaleCapContext } from '@/contexts/AppearanceContext';
+import { defineStyles } from '@/hooks/usePalette';
+
+import { AppText } from './AppText';
+import { RoundButton } from './RoundButton';
+
+/** The ground of every screen but the map and the camera: clear of the status bar and keyboard. */
+export function Screen({ testID, children }: PropsWithChildren<{ testID?: string }>) {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  return (
+    <KeyboardAvoidingView
+      behavior="padding"
+      testID={testID}
+      style={[styles.screen, { paddingTop: insets.top }]}
+    >
+      {children}
+    </KeyboardAvoidingView>
+  );
+}
+
+/** A screen's scrolling content, with the standard margins and gaps between groups. */
+export function ScreenContent({
+  contentContainerStyle,
+  ...scrollViewProps
+}: ScrollViewProps & { ref?: Ref<ScrollView> }) {
+  const styles = useStyles();
+  return (
+    <ScrollView
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={[styles.content, contentContainerStyle]}
+      {...scrollViewProps}
+    />
+  );
+}
+
+interface TitleProps {
+  title: string;
+  trailing?: ReactNode;
+}
+
+/** The heading of a tab. */
+export function LargeTitle({ title, trailing }: TitleProps) {
+  const styles = useStyles();
+  return (
+    <View style={[styles.bar, styles.largeTitleBar]}>
+      <AppText
+        role="heading"
+        variant="largeTitle"
+        maxFontSizeMultiplier={OVERLAY_MAX_FONT_SCALE}
+        style={styles.title}
+      >
+        {title}
+      </AppText>
+      {trailing}
+    </View>
+  );
+}
+
+interface ScreenHeaderProps extends TitleProps {
+  /** `close` suits a screen that slid up, `back` one that slid in from the side. */
+  dismissKind: 'back' | 'close';
+  onDismiss: () => void;
+}
+
+/** The top bar of a screen that opens over the tabs. */
+export function ScreenHeader({ title, dismissKind, onDismiss, trailing }: ScreenHeaderProps) {
+  const styles = useStyles();
+  const isBack = dismissKind === 'back';
+  return (
+    <FontScaleCapContext value={OVERLAY_MAX_FONT_SCALE}>
+      <View style={styles.bar}>
+        <RoundButton
+          icon={isBack ? 'chevron-back' : 'close'}
+          label={isBack ? 'Back' : 'Close'}
+          onPress={onDismiss}
+        />
+        <AppText
+          role="heading"
+          variant="subheading"
+          isCentered
+          numberOfLines={1}
+          style={styles.title}
+        >
+          {title}
+        </AppText>
+        <View style={styles.trailing}>{trailing}</View>
+      </View>
+    </FontScaleCapContext>
+  );
+}
+
+/** The actions under a screen's content, clear of the home indicator. */
+export function ScreenFooter({ children }: PropsWithChildren) {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  return (
+    <FontScaleCapContext value={OVERLAY_MAX_FONT_SCALE}>
+      <View style={[styles.footer, { paddingBottom: Math.max(insets.bottom, spacing.md) }]}>
+        {children}
+      </View>
+    </FontScaleCapContext>
+  );
+}
+
+const useStyles = defineStyles(({ colors }) => ({
+  screen: { flex: 1, backgroundColor: colors.background },
+  content: { flexGrow: 1, padding: spacing.md, paddingBottom: spacing.xxl, gap: spacing.lg },
+  bar: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingHorizontal: spacing.md,
+    paddingVertical: spacing.sm,
+  },
+  largeTitleBar: { minHeight: sizes.touchTarget + spacing.lg, paddingTop: spacing.md },
+  title: { flex: 1 },
+  trailing: { minWidth: sizes.touchTarget },
+  footer: {
+    paddingHorizontal: spacing.md,
+    paddingTop: spacing.sm + spacing.xs,
+    gap: spacing.sm,
+    backgroundColor: colors.surface,
+    borderTopWidth: StyleSheet.hairlineWidth,
+    borderTopColor: colors.separator,
+  },
+}));

@@ -1,0 +1,109 @@
+import type { PropsWithChildren } from 'react';
+import { ActivityIndicator, View } from 'react-native';
+
+import { radii, spacing } from '@/constants/theme';
+import { defineStyles, usePalette } from '@/hooks/usePalette';
+import { getErrorMessage } from '@/services/api/apiError';
+
+import { AppText } from './AppText';
+import { Icon, type IconName } from './Icon';
+import { PillButton, type PillButtonProps } from './PillButton';
+
+interface StateViewProps extends PropsWithChildren {
+  icon?: IconName;
+  title: string;
+  message?: string;
+  action?: PillButtonProps;
+  /** Less padding, for use inside a sheet or a card. */
+  isCompact?: boolean;
+  testID?: string;
+}
+
+/** An empty or blocked state, centred in the available space, with the next step as its action. */
+export function StateView({
+  icon,
+  title,
+  message,
+  action,
+  isCompact,
+  testID,
+  children,
+}: StateViewProps) {
+  const styles = useStyles();
+  return (
+    <View style={[styles.container, isCompact && styles.compact]} testID={testID}>
+      {icon && (
+        <View style={styles.iconCircle}>
+          <Icon name={icon} size={32} color="accentText" />
+        </View>
+      )}
+      <AppText role="heading" variant={isCompact ? 'subheading' : 'heading'} isCentered>
+        {title}
+      </AppText>
+      {message ? (
+        <AppText variant={isCompact ? 'detail' : 'body'} color="textSecondary" isCentered>
+          {message}
+        </AppText>
+      ) : null}
+      {action && <PillButton style={styles.action} {...action} />}
+      {children}
+    </View>
+  );
+}
+
+export function LoadingView({
+  label = 'Loading…',
+  isCompact,
+}: {
+  label?: string;
+  isCompact?: boolean;
+}) {
+  const { colors } = usePalette();
+  const styles = useStyles();
+  return (
+    <View style={[styles.container, isCompact && styles.compact]}>
+      <ActivityIndicator aria-label={label} color={colors.accentText} />
+      <AppText variant="detail" color="textSecondary" isCentered>
+        {label}
+      </AppText>
+    </View>
+  );
+}
+
+interface ErrorViewProps extends Pick<StateViewProps, 'title' | 'isCompact'> {
+  error: unknown;
+  onRetry: () => unknown;
+}
+
+export function ErrorView({ title, error, onRetry, isCompact }: ErrorViewProps) {
+  return (
+    <StateView
+      icon={isCompact ? undefined : 'cloud-offline-outline'}
+      title={title}
+      message={getErrorMessage(error)}
+      action={{ label: 'Retry', icon: 'refresh', onPress: () => void onRetry() }}
+      isCompact={isCompact}
+    />
+  );
+}
+
+const useStyles = defineStyles(({ colors }) => ({
+  container: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.sm,
+    padding: spacing.lg,
+  },
+  compact: { flexGrow: 0, padding: spacing.md },
+  iconCircle: {
+    width: 72,
+    height: 72,
+    marginBottom: spacing.sm,
+    borderRadius: radii.pill,
+    alignItems: 'center',
+    justifyContent: 'center',
+    backgroundColor: colors.accentFill,
+  },
+  action: { marginTop: spacing.sm, maxWidth: '100%' },
+}));

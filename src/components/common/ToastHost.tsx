@@ -1,0 +1,36 @@
+import { StyleSheet, View } from 'react-native';
+import FlashMessage, { type MessageComponentProps } from 'react-native-flash-message';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { spacing } from '@/constants/theme';
+import type { ToastTone } from '@/hooks/useToast';
+
+import { HudScope } from './HudScope';
+import { NoticePill } from './NoticeBar';
+
+const TOAST_DURATION_MS = 3500;
+
+function Toast({ message }: MessageComponentProps) {
+  const insets = useSafeAreaInsets();
+  return (
+    <View style={[styles.toast, { paddingTop: insets.top + spacing.sm }]}>
+      <HudScope>
+        <NoticePill testID="toast" message={message.message} tone={message.type as ToastTone} />
+      </HudScope>
+    </View>
+  );
+}
+
+/** Draws the messages of `useToast`. Touches pass through to the controls under a toast. */
+export function ToastHost() {
+  return (
+    <View style={styles.host}>
+      <FlashMessage position="top" duration={TOAST_DURATION_MS} MessageComponent={Toast} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  host: { position: 'absolute', inset: 0, pointerEvents: 'none' },
+  toast: { paddingHorizontal: spacing.md },
+});

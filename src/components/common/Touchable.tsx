@@ -1,0 +1,25 @@
+import {
+  Pressable,
+  StyleSheet,
+  type PressableProps,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
+
+export interface TouchableProps extends Omit<PressableProps, 'style'> {
+  style?: StyleProp<ViewStyle>;
+}
+
+/** A button that dims while pressed and when disabled. */
+export function Touchable({ style, disabled, ...pressableProps }: TouchableProps) {
+  return (
+    <Pressable
+      role="button"
+      disabled={disabled}
+      style={({ pressed }) => [style, pressed && styles.pressed, disabled && styles.disabled]}
+      {...pressableProps}
+    />
+  );
+}
+
+const styles = StyleSheet.create({ pressed: { opacity: 0.65 }, disabled: { opacity: 0.45 } });
