@@ -1,0 +1,9 @@
+/** Orientation of the rear camera. */
+export interface CameraPose {
+  /** Clockwise from north. */
+  azimuthDeg: number;
+  /** 0 with the phone upright; positive above the horizon. */
+  pitchDeg: number;
+  /** 0 in portrait; positive when the user turns the phone clockwise. */
+  rollDeg: number;
+}
