@@ -2,6 +2,7 @@ export * from './geodesy';
 export * from './limits';
 export * from './mediaRules';
 export * from './memoryStatus';
+export * from './path';
 export * from './proximity';
 export * from './schemas/account';
 export * from './schemas/error';

@@ -16,7 +16,10 @@ export const walkQuerySchema = z.object({
   toLng: longitudeParameter,
 });
 export const routeResultSchema = z.object({
-  coordinates: z.array(z.tuple([z.number(), z.number()])).describe('[lng, lat] pairs.'),
+  coordinates: z
+    .array(z.tuple([z.number(), z.number()]))
+    .min(1)
+    .describe('[lng, lat] pairs.'),
   distanceM: z.int(),
   durationS: z.int(),
 });
