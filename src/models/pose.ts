@@ -7,3 +7,9 @@ export interface CameraPose {
   /** 0 in portrait; positive when the user turns the phone clockwise. */
   rollDeg: number;
 }
+
+/**
+ * Where the heading comes from. `attitude` and `unreliable` use the motion sensors; `flatOnly` uses
+ * the compass heading of the top edge.
+ */
+export type CompassStatus = 'starting' | 'attitude' | 'unreliable' | 'flatOnly' | 'missing';

@@ -7,6 +7,10 @@ export const X_AXIS: Vector3 = { x: 1, y: 0, z: 0 };
 export const Y_AXIS: Vector3 = { x: 0, y: 1, z: 0 };
 export const Z_AXIS: Vector3 = { x: 0, y: 0, z: 1 };
 
+export function computeVectorLength({ x, y, z }: Vector3): number {
+  return Math.hypot(x, y, z);
+}
+
 /** Hamilton product: the rotation `right` followed by the rotation `left`. */
 export function multiplyQuaternions(left: Quaternion, right: Quaternion): Quaternion {
   return {
@@ -37,10 +41,18 @@ export function rotateVector(rotation: Quaternion, vector: Vector3): Vector3 {
 
 /** A right-handed rotation about `axis`, which has any length. A zero axis gives the identity. */
 export function createAxisAngleQuaternion(axis: Vector3, angleRad: number): Quaternion {
-  const axisLength = Math.hypot(axis.x, axis.y, axis.z);
+  const axisLength = computeVectorLength(axis);
   if (axisLength === 0) return { w: 1, x: 0, y: 0, z: 0 };
   const scale = Math.sin(angleRad / 2) / axisLength;
   return { w: Math.cos(angleRad / 2), x: axis.x * scale, y: axis.y * scale, z: axis.z * scale };
+}
+
+/** The shortest world-frame rotation between two attitudes, as its axis times its radians. */
+export function computeRotationBetween(from: Quaternion, to: Quaternion): Vector3 {
+  const { w, x, y, z } = multiplyQuaternions(to, conjugateQuaternion(from));
+  const sinHalfAngle = Math.hypot(x, y, z);
+  const scale = sinHalfAngle === 0 ? 0 : (2 * Math.atan(sinHalfAngle / w)) / sinHalfAngle;
+  return { x: x * scale, y: y * scale, z: z * scale };
 }
 
 /** The rotation Rz(alpha)·Rx(beta)·Ry(gamma), as `DeviceMotion.rotation` describes it. */
