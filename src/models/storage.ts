@@ -3,6 +3,7 @@ export interface KeyValueStorage {
   getString(key: string): string | undefined;
   set(key: string, value: string): void;
   remove(key: string): unknown;
+  getAllKeys(): string[];
 }
 
 export interface TokenStorage {
