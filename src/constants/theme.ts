@@ -83,7 +83,7 @@ const darkColors: ThemeColors = {
   scrim: 'rgba(0,0,0,0.62)',
 
   text: '#F6F3EE',
-  textSecondary: '#B9B5AE',
+  textSecondary: '#BCB8B1',
 
   accent: '#FFB53D',
   onAccent: '#2A1A00',
