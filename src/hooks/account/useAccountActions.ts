@@ -1,0 +1,25 @@
+import { useMutation } from '@tanstack/react-query';
+
+import { useRuntime } from '@/contexts/RuntimeContext';
+import { queryKeys } from '@/services/api/queryKeys';
+
+import { useToast } from '../useToast';
+
+export function useAccountActions() {
+  const { api, queryClient, sessionStore } = useRuntime();
+  const showToast = useToast();
+  const endSession = () => sessionStore.getState().endSession('signedOut');
+
+  return {
+    /** The phone forgets the token at once, also when the server cannot be told to revoke it. */
+    signOut: () => void Promise.allSettled([api.signOut(), endSession()]),
+    deletion: useMutation({
+      mutationFn: async () => {
+        await api.deleteProfile();
+        await endSession();
+        void queryClient.invalidateQueries({ queryKey: queryKeys.nearby });
+        showToast('Your account has been deleted', 'success');
+      },
+    }),
+  };
+}
