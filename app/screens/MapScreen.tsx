@@ -1,9 +1,120 @@
-import { LargeTitle, Screen } from '@/components/common';
+import { computeDistanceM, getDistanceBand } from '@thenabouts/domain';
+import { useMemo, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { RoundButton } from '@/components/common';
+import { MapNotices } from '@/components/map/MapNotices';
+import { MemoryFooter } from '@/components/map/MemoryFooter';
+import { MemoryMap } from '@/components/map/MemoryMap';
+import { NearbySheet } from '@/components/map/NearbySheet';
+import { RouteBanner } from '@/components/map/RouteBanner';
+import { SHEET_SNAP_FRACTIONS, spacing } from '@/constants/theme';
+import { useHeadingWarmUp } from '@/hooks/camera/useHeadingWarmUp';
+import { useMapViewport } from '@/hooks/map/useMapViewport';
+import { useNearbyRefresh } from '@/hooks/map/useNearbyRefresh';
+import { useSelectedMemory } from '@/hooks/map/useSelectedMemory';
+import { useWalkingRoute } from '@/hooks/map/useWalkingRoute';
+import { useLocationState, useMapState } from '@/hooks/useAppStores';
+import { groupBySpot } from '@/services/map/nearbyMemories';
 
 export function MapScreen() {
+  const safeArea = useSafeAreaInsets();
+  const fix = useLocationState((state) => state.fix);
+  const isRouteRequested = useMapState((state) => state.isRouteRequested);
+  const isFollowingUser = useMapState((state) => state.framing === 'area' && !state.browsedPlace);
+  const browseUserArea = useMapState((state) => state.browseUserArea);
+
+  const { data: nearbyList, isError } = useNearbyRefresh();
+  const selectedMemory = useSelectedMemory(nearbyList?.memories ?? []);
+  const pinGroups = useMemo(
+    () => groupBySpot([...new Set([...(nearbyList?.memories ?? []), selectedMemory ?? []].flat())]),
+    [nearbyList, selectedMemory],
+  );
+  const selectedGroup = pinGroups.find((group) => selectedMemory && group.includes(selectedMemory));
+
+  const distanceM = fix && selectedMemory && computeDistanceM(fix, selectedMemory);
+  const isRouteShown =
+    isRouteRequested && distanceM !== null && getDistanceBand(distanceM) !== 'camera';
+  const walkingRoute = useWalkingRoute(isRouteShown ? selectedMemory : null, fix);
+  useHeadingWarmUp(distanceM);
+
+  const [screenHeight, setScreenHeight] = useState(0);
+  const [topInset, setTopInset] = useState(safeArea.top);
+  const [listTopY, setListTopY] = useState<number | null>(null);
+  const [footerTopY, setFooterTopY] = useState<number | null>(null);
+  const sheetTopY = selectedMemory ? footerTopY : listTopY;
+  const [lowFraction, middleFraction] = SHEET_SNAP_FRACTIONS;
+  const sheetHeight = sheetTopY === null ? screenHeight * lowFraction : screenHeight - sheetTopY;
+  const insets = {
+    top: topInset,
+    bottom: Math.round(Math.min(sheetHeight, screenHeight * middleFraction)),
+  };
+  const viewport = useMapViewport({
+    nearbyList,
+    selectedMemory,
+    route: walkingRoute?.route ?? null,
+    insets,
+  });
+
   return (
-    <Screen>
-      <LargeTitle title="Map" />
-    </Screen>
+    <View
+      testID="map-screen"
+      style={styles.screen}
+      onLayout={({ nativeEvent }) =>
+        setScreenHeight((height) => nativeEvent.layout.height || height)
+      }
+    >
+      <MemoryMap
+        viewport={viewport}
+        insets={insets}
+        pinGroups={pinGroups}
+        selectedGroup={selectedGroup}
+        walkingRoute={walkingRoute}
+      />
+      <View
+        style={[styles.banners, { paddingTop: safeArea.top + spacing.sm }]}
+        onLayout={({ nativeEvent }) => setTopInset(nativeEvent.layout.height)}
+      >
+        {walkingRoute && <RouteBanner {...walkingRoute} />}
+        <MapNotices />
+      </View>
+      {fix && (
+        <RoundButton
+          variant="floating"
+          icon={isFollowingUser ? 'navigate' : 'navigate-outline'}
+          iconColor="info"
+          label="Show my position"
+          onPress={browseUserArea}
+          style={[styles.locateButton, { bottom: insets.bottom + spacing.xxl }]}
+        />
+      )}
+      <NearbySheet
+        isHidden={selectedMemory !== null}
+        hasMessage={nearbyList ? nearbyList.memories.length === 0 : isError}
+        onSettle={setListTopY}
+      />
+      {selectedMemory && selectedGroup && (
+        <MemoryFooter
+          memory={selectedMemory}
+          group={selectedGroup}
+          distanceM={distanceM}
+          onSettle={setFooterTopY}
+        />
+      )}
+    </View>
   );
 }
+
+const styles = StyleSheet.create({
+  screen: { flex: 1, overflow: 'hidden' },
+  banners: {
+    position: 'absolute',
+    top: 0,
+    left: spacing.md,
+    right: spacing.md,
+    gap: spacing.sm,
+    pointerEvents: 'box-none',
+  },
+  locateButton: { position: 'absolute', right: spacing.md },
+});

@@ -22,12 +22,15 @@ export interface MapState {
   selectedMemory: NearbyMemory | null;
   /** The user asked for the walking route to the selected memory. */
   isRouteRequested: boolean;
+  /** What the map keeps in view: the loaded area, the selection, or nothing once the user pans. */
+  framing: 'area' | 'selection' | 'none';
   updateUserPosition: (position: Coordinates | null) => void;
   browseSearchResult: (place: Place) => void;
   browseMemory: (memory: NearbyMemory) => void;
-  clearBrowsedPlace: () => void;
+  browseUserArea: () => void;
   selectMemory: (memory: NearbyMemory | null) => void;
   setRouteRequested: (isRouteRequested: boolean) => void;
+  releaseFraming: () => void;
 }
 
 export type MapStore = ReturnType<typeof createMapStore>;
@@ -46,6 +49,7 @@ export function createMapStore(storage: KeyValueStorage) {
     lastSearch: storedLastSearch.readValue(),
     selectedMemory: null,
     isRouteRequested: false,
+    framing: 'area',
 
     updateUserPosition: (position) => {
       const { userAnchor } = get();
@@ -57,19 +61,21 @@ export function createMapStore(storage: KeyValueStorage) {
     browseSearchResult: (place) => {
       storedLastSearch.writeValue(place);
       get().selectMemory(null);
-      set({ browsedPlace: { ...place }, lastSearch: place });
+      set({ browsedPlace: place, lastSearch: place, framing: 'area' });
     },
     browseMemory: (memory) => {
       const { lat, lng, placeLabel, title } = memory;
       set({ browsedPlace: { lat, lng, placeLabel: placeLabel ?? title } });
       get().selectMemory(memory);
     },
-    clearBrowsedPlace: () => set({ browsedPlace: null }),
+    browseUserArea: () => set({ browsedPlace: null, framing: 'area' }),
     selectMemory: (memory) =>
       set(({ selectedMemory, isRouteRequested }) => ({
         selectedMemory: memory,
         isRouteRequested: isRouteRequested && memory?.id === selectedMemory?.id,
+        framing: memory ? 'selection' : 'none',
       })),
-    setRouteRequested: (isRouteRequested) => set({ isRouteRequested }),
+    setRouteRequested: (isRouteRequested) => set({ isRouteRequested, framing: 'selection' }),
+    releaseFraming: () => set({ framing: 'none' }),
   }));
 }

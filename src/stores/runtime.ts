@@ -58,11 +58,12 @@ export function startRuntime(runtime: Runtime): Unsubscribe {
     }),
     // Without location the map shows the last search, until location comes back.
     locationStore.subscribe((location, previous) => {
-      const { updateUserPosition, browsedPlace, lastSearch } = mapStore.getState();
+      const { updateUserPosition, browseUserArea, browsedPlace, lastSearch } = mapStore.getState();
       updateUserPosition(location.fix);
       const isOff = selectIsLocationOff(location);
       if (isOff === selectIsLocationOff(previous)) return;
-      mapStore.setState({ browsedPlace: isOff ? (browsedPlace ?? lastSearch) : null });
+      if (isOff) mapStore.setState({ browsedPlace: browsedPlace ?? lastSearch });
+      else browseUserArea();
     }),
     deviceStore.getState().startWatching(),
     locationStore.getState().startWatching(),

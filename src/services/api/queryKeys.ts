@@ -1,3 +1,5 @@
+import type { Coordinates } from '@thenabouts/domain';
+
 /** Keys of the server data cache. Invalidating a key covers every key that starts with it. */
 export const queryKeys = {
   nearby: ['nearby'],
@@ -9,4 +11,11 @@ export const queryKeys = {
   forMemory: (id: string) => ['memory', id],
   forHistory: (id: string) => ['memory', id, 'history'],
   forPlaceSearch: (query: string) => ['placeSearch', query],
+  forWalkingRoute: (from: Coordinates | null, to: Coordinates | null) => [
+    'walkingRoute',
+    from?.lat,
+    from?.lng,
+    to?.lat,
+    to?.lng,
+  ],
 } as const;

@@ -1,0 +1,44 @@
+import { computeDistanceM, type Place } from '@thenabouts/domain';
+
+import { ErrorView, GroupedList, Icon, ListRow, LoadingView, StateView } from '@/components/common';
+import { STREET_DATA_CREDIT } from '@/constants/messages';
+import { usePlaceSearch } from '@/hooks/map/usePlaceSearch';
+import { useMapState } from '@/hooks/useAppStores';
+import { formatDistance } from '@/utils/format';
+
+interface PlaceResultsProps {
+  searchText: string;
+  onSelect: (place: Place) => void;
+}
+
+export function PlaceResults({ searchText, onSelect }: PlaceResultsProps) {
+  const { data: places, error, refetch } = usePlaceSearch(searchText);
+  const userAnchor = useMapState((state) => state.userAnchor);
+
+  if (error)
+    return <ErrorView isCompact title="Search didn’t work" error={error} onRetry={refetch} />;
+  if (!places) return <LoadingView isCompact label="Searching…" />;
+  if (places.length === 0) {
+    return (
+      <StateView
+        isCompact
+        title="No places found"
+        message="Check the spelling, or try the name of a street nearby."
+      />
+    );
+  }
+  return (
+    <GroupedList title="Places" footnote={STREET_DATA_CREDIT}>
+      {places.map((place) => (
+        <ListRow
+          key={`${place.placeLabel},${place.lat},${place.lng}`}
+          testID="place-result"
+          title={place.placeLabel}
+          subtitle={userAnchor && formatDistance(computeDistanceM(userAnchor, place))}
+          leading={<Icon name="location" color="textSecondary" />}
+          onPress={() => onSelect(place)}
+        />
+      ))}
+    </GroupedList>
+  );
+}

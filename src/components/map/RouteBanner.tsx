@@ -1,0 +1,53 @@
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
+
+import { AppText, BlurPanel, HudScope, Icon, RoundButton } from '@/components/common';
+import { spacing, themes } from '@/constants/theme';
+import type { WalkingRoute } from '@/hooks/map/useWalkingRoute';
+import { useMapState } from '@/hooks/useAppStores';
+import { formatDistance, formatTravelTime } from '@/utils/format';
+
+/** The remaining length and time of the walking route. */
+export function RouteBanner({ status, route }: WalkingRoute) {
+  const setRouteRequested = useMapState((state) => state.setRouteRequested);
+  return (
+    <HudScope>
+      <BlurPanel testID="route-banner" style={styles.banner}>
+        {route ? (
+          <Icon name="walk" size={34} color="info" />
+        ) : (
+          <ActivityIndicator color={themes.hud.colors.info} />
+        )}
+        <View style={styles.text}>
+          {route ? (
+            <>
+              <AppText variant="heading">{formatTravelTime(route.durationS)}</AppText>
+              <AppText variant="detail" color="textSecondary">
+                {`${formatDistance(route.distanceM)} ${status === 'ready' ? 'on foot' : 'in a straight line'}`}
+              </AppText>
+            </>
+          ) : (
+            <AppText variant="bodyStrong">Finding the way…</AppText>
+          )}
+          {status === 'unavailable' && (
+            <AppText role="alert" variant="detailStrong" color="warning">
+              Route unavailable
+            </AppText>
+          )}
+        </View>
+        <RoundButton icon="close" label="End route" onPress={() => setRouteRequested(false)} />
+      </BlurPanel>
+    </HudScope>
+  );
+}
+
+const styles = StyleSheet.create({
+  banner: {
+    minHeight: 72,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm + spacing.xs,
+    paddingHorizontal: spacing.md,
+    paddingVertical: spacing.sm,
+  },
+  text: { flex: 1 },
+});
