@@ -17,3 +17,15 @@ export interface Size {
   width: number;
   height: number;
 }
+
+/** An audio or video player, as the playback controls use it. */
+export interface Playback {
+  isPlaying: boolean;
+  isBuffering: boolean;
+  positionSec: number;
+  /** 0 until the file has loaded. */
+  durationSec: number;
+  play: () => void;
+  pause: () => void;
+  seekTo: (positionSec: number) => void;
+}

@@ -1,12 +1,15 @@
-import { Image } from 'expo-image';
+import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { AppText, BlurPanel, HudScope } from '@/components/common';
+import { HudScope } from '@/components/common';
+import { ReportSheet } from '@/components/moderation/ReportSheet';
 import { radii, spacing, themes } from '@/constants/theme';
-import { useDecodedImage } from '@/hooks/content/useDecodedImage';
 import type { PanelContent } from '@/models/content';
 
+import { ItemCarousel } from './ItemCarousel';
 import { PanelHeader } from './PanelHeader';
+import { StoryCard } from './StoryCard';
+import { TextPage } from './TextPage';
 
 interface ContentPanelProps {
   content: PanelContent;
@@ -18,27 +21,46 @@ interface ContentPanelProps {
   isHidden?: boolean;
 }
 
+function PanelBody({ content, isOverCamera = false, isHidden = false }: ContentPanelProps) {
+  const { body, media } = content;
+  if (media.length === 0) return body ? <TextPage text={body} testID="content-story" /> : null;
+  const carousel = (
+    <ItemCarousel
+      key={media.map(({ id }) => id).join()}
+      content={content}
+      isOverCamera={isOverCamera}
+      isHidden={isHidden}
+    />
+  );
+  return body ? <StoryCard story={body}>{carousel}</StoryCard> : carousel;
+}
+
 /** A memory as visitors see it. It fills its parent. */
-export function ContentPanel({ content, onClose, isOverCamera, isHidden }: ContentPanelProps) {
-  const image = useDecodedImage(content.media.find(({ kind }) => kind === 'image')?.url ?? null);
+export function ContentPanel(props: ContentPanelProps) {
+  const { content, onClose, isOverCamera, isHidden } = props;
+  const [isReporting, setIsReporting] = useState(false);
   return (
     <HudScope>
       <View
-        testID="content-panel"
+        testID={isHidden ? undefined : 'content-panel'}
         aria-hidden={isHidden}
+        collapsable={false}
         style={[styles.panel, !isOverCamera && styles.backdrop, isHidden && styles.hidden]}
       >
-        <PanelHeader content={content} onClose={onClose} />
-        <Image
-          source={image.data}
-          contentFit="contain"
-          testID="content-photo"
-          style={styles.panel}
+        <PanelHeader
+          content={content}
+          onReport={isOverCamera ? () => setIsReporting(true) : undefined}
+          onClose={onClose}
         />
-        <BlurPanel>
-          <AppText>{content.body}</AppText>
-        </BlurPanel>
+        <PanelBody {...props} />
       </View>
+      {isOverCamera && (
+        <ReportSheet
+          memoryId={content.id}
+          isVisible={isReporting}
+          onClose={() => setIsReporting(false)}
+        />
+      )}
     </HudScope>
   );
 }

@@ -1,0 +1,117 @@
+import { useRef, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useAnimatedReaction, useSharedValue } from 'react-native-reanimated';
+import {
+  Carousel,
+  type CarouselPanGesture,
+  type CarouselRef,
+} from 'react-native-reanimated-carousel';
+import { scheduleOnRN } from 'react-native-worklets';
+
+import { spacing } from '@/constants/theme';
+import { useMeasuredSize } from '@/hooks/content/useMeasuredSize';
+import type { PanelContent } from '@/models/content';
+
+import { ItemPage } from './ItemPage';
+import { PageTabs } from './PageTabs';
+
+const SWIPE_SLOP = 12;
+const PAGE_ANIMATION = { type: 'timing', duration: 260 } as const;
+
+/** Leaves two fingers to the pinch, and a vertical drag to scrolling. */
+function configureSwipe(gesture: CarouselPanGesture) {
+  gesture
+    .maxPointers(1)
+    .activeOffsetX([-SWIPE_SLOP, SWIPE_SLOP])
+    .failOffsetY([-2 * SWIPE_SLOP, 2 * SWIPE_SLOP]);
+}
+
+interface ItemCarouselProps {
+  content: PanelContent;
+  isOverCamera: boolean;
+  isHidden: boolean;
+}
+
+/** One swipeable page for each item, of which one at most plays. */
+export function ItemCarousel({ content, isOverCamera, isHidden }: ItemCarouselProps) {
+  const { media } = content;
+  const carousel = useRef<CarouselRef>(null);
+  const progress = useSharedValue(0);
+  const [pageSize, handleLayout] = useMeasuredSize();
+  const [activeIndex, setActiveIndex] = useState(0);
+  const [zoomedIndex, setZoomedIndex] = useState<number | null>(null);
+  const [playbackIndex, setPlaybackIndex] = useState<number | null>(null);
+
+  useAnimatedReaction(
+    () => Math.round(progress.get()),
+    (index, previousIndex) => {
+      if (index !== previousIndex) scheduleOnRN(setActiveIndex, index);
+    },
+  );
+
+  if (zoomedIndex !== null && zoomedIndex !== activeIndex) setZoomedIndex(null);
+  if (playbackIndex !== null) {
+    // A recording goes on while the user looks at other pages; a video does not.
+    const isVideoOffPage = media[playbackIndex]?.kind === 'video' && playbackIndex !== activeIndex;
+    if (isHidden || isVideoOffPage) setPlaybackIndex(null);
+  }
+
+  return (
+    <View style={styles.container}>
+      <View testID="content-pages" style={styles.stage} onLayout={handleLayout}>
+        {pageSize && (
+          <Carousel
+            ref={carousel}
+            data={[...media]}
+            keyExtractor={({ id }) => id}
+            loop={false}
+            overscrollEnabled={false}
+            scrollEnabled={media.length > 1 && zoomedIndex === null}
+            snapMode="nearest"
+            snapMomentum={0.2}
+            animation={PAGE_ANIMATION}
+            progress={progress}
+            onConfigurePanGesture={configureSwipe}
+            style={{ position: 'absolute', ...pageSize }}
+            renderItem={({ item, index }) => (
+              <View style={styles.page}>
+                <ItemPage
+                  content={content}
+                  item={item}
+                  isOverCamera={isOverCamera}
+                  // Sound and video can be large, so they load only once their page is shown.
+                  shouldLoad={
+                    item.kind === 'image'
+                      ? Math.abs(index - activeIndex) <= (isHidden ? 0 : 1)
+                      : index === activeIndex && !isHidden
+                  }
+                  zoomState={{
+                    isZoomed: zoomedIndex === index,
+                    onZoomedChange: (isZoomed) => setZoomedIndex(isZoomed ? index : null),
+                  }}
+                  hasPlaybackFocus={playbackIndex === index}
+                  onRequestPlaybackFocus={() => setPlaybackIndex(index)}
+                />
+              </View>
+            )}
+          />
+        )}
+      </View>
+      {media.length > 1 && (
+        <PageTabs
+          items={media}
+          activeIndex={activeIndex}
+          progress={progress}
+          onSelect={(index) => carousel.current?.scrollTo({ index })}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { flex: 1, gap: spacing.sm },
+  // The margin and the padding cancel out, and leave a gap between two pages during a swipe.
+  stage: { flex: 1, marginHorizontal: -spacing.sm },
+  page: { flex: 1, paddingHorizontal: spacing.sm },
+});
