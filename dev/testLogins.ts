@@ -25,3 +25,9 @@ export const TEST_LOGINS: Record<TestLoginRole, TestLogin> = {
     isModerator: true,
   },
 };
+
+export const TEST_LOGIN_LABELS: Record<TestLoginRole, string> = {
+  contributor: 'Contributor',
+  secondContributor: 'Contributor 2',
+  moderator: 'Moderator',
+};
