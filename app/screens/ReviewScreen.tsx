@@ -1,9 +1,56 @@
-import { LargeTitle, Screen } from '@/components/common';
+import { useState } from 'react';
 
-export function ReviewScreen() {
+import {
+  ErrorView,
+  LoadingView,
+  Screen,
+  ScreenContent,
+  ScreenHeader,
+  StateView,
+} from '@/components/common';
+import { ReviewDetails } from '@/components/moderation/ReviewDetails';
+import { useMemoryQuery } from '@/hooks/useMemoryQuery';
+import type { RootScreenProps } from '@/models/navigation';
+import { hasErrorCode } from '@/services/api/apiError';
+import type { Memory } from '@thenabouts/domain';
+
+function ReviewBody({ memoryId, onLeave }: { memoryId: string; onLeave: () => void }) {
+  const query = useMemoryQuery(memoryId, { isPolling: true });
+  // A review starts from a fresh reply, never a cached one. It then outlives failed reloads and
+  // the cache reset of a new sign-in, so that a typed reason is not lost.
+  const [latest, setLatest] = useState<Memory | null>(null);
+  if (query.isSuccess && (latest ?? query.isFetchedAfterMount) && query.data !== latest) {
+    setLatest(query.data);
+  }
+
+  if (hasErrorCode(query.error, 'not_found')) {
+    return (
+      <ScreenContent>
+        <StateView
+          icon="trash-outline"
+          title="This memory is gone"
+          message="Its author deleted it, or is reworking it after a rejection. There is nothing to decide."
+          action={{ label: 'Go back', onPress: onLeave }}
+        />
+      </ScreenContent>
+    );
+  }
+  if (latest) return <ReviewDetails latest={latest} />;
+  if (!query.error || query.isFetching) return <LoadingView label="Loading the memory…" />;
   return (
-    <Screen>
-      <LargeTitle title="Review" />
+    <ScreenContent>
+      <ErrorView title="The memory didn’t load" error={query.error} onRetry={query.refetch} />
+    </ScreenContent>
+  );
+}
+
+export function ReviewScreen({ route, navigation }: RootScreenProps<'Review'>) {
+  const { memoryId } = route.params;
+  const goBack = () => navigation.goBack();
+  return (
+    <Screen testID="review-screen">
+      <ScreenHeader title="Review" dismissKind="back" onDismiss={goBack} />
+      <ReviewBody key={memoryId} memoryId={memoryId} onLeave={goBack} />
     </Screen>
   );
 }

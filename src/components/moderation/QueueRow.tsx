@@ -1,0 +1,52 @@
+import { listMediaKinds, type Memory, type ReportedMemory } from '@thenabouts/domain';
+import { StyleSheet, View } from 'react-native';
+
+import { Badge, ListRow, MediaKindIcons, Thumbnail } from '@/components/common';
+import { spacing } from '@/constants/theme';
+import { formatWaitingTime } from '@/services/moderation/waitingTime';
+import { formatCount, joinDetails } from '@/utils/format';
+
+interface QueueRowProps {
+  memory: Memory | ReportedMemory;
+  nowMs: number;
+  onPress: () => void;
+}
+
+export function QueueRow({ memory, nowMs, onPress }: QueueRowProps) {
+  const isReported = 'reports' in memory;
+  return (
+    <ListRow
+      title={memory.title}
+      subtitle={
+        isReported ? memory.reports[0]?.reason : joinDetails(memory.authorName, memory.placeLabel)
+      }
+      leading={<Thumbnail media={memory.media} size={64} />}
+      onPress={onPress}
+      testID="queue-row"
+    >
+      <View style={styles.details}>
+        {isReported ? (
+          <Badge tone="danger" icon="flag" label={formatCount(memory.reportCount, 'report')} />
+        ) : (
+          <Badge
+            tone="warning"
+            icon="time"
+            label={formatWaitingTime(memory.submittedAt ?? memory.updatedAt, nowMs)}
+          />
+        )}
+        <MediaKindIcons kinds={listMediaKinds(memory.media)} />
+      </View>
+    </ListRow>
+  );
+}
+
+const styles = StyleSheet.create({
+  details: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: spacing.sm,
+    rowGap: spacing.xs,
+    marginTop: spacing.xs,
+  },
+});

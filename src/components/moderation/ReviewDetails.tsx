@@ -1,0 +1,98 @@
+import type { Memory } from '@thenabouts/domain';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaFrame } from 'react-native-safe-area-context';
+
+import {
+  AppText,
+  ErrorView,
+  GroupedList,
+  LoadingView,
+  ScreenContent,
+  StatusBadge,
+} from '@/components/common';
+import { ContentPanel } from '@/components/content/ContentPanel';
+import { HistoryTimeline } from '@/components/content/HistoryTimeline';
+import { spacing } from '@/constants/theme';
+import { useReportedQueue } from '@/hooks/moderation/useModerationQueue';
+import { useReviewSession } from '@/hooks/moderation/useReviewSession';
+import { useHistoryQuery } from '@/hooks/useMemoryQuery';
+import { formatCount, joinDetails } from '@/utils/format';
+
+import { ChangeList } from './ChangeList';
+import { ConflictNotice } from './ConflictNotice';
+import { DecisionBar } from './DecisionBar';
+import { ReportList } from './ReportList';
+import { SpotCard } from './SpotCard';
+
+const PANEL_HEIGHT_FRACTION = 0.62;
+const MIN_PANEL_HEIGHT = 440;
+
+function HistoryCard({ memory }: { memory: Memory }) {
+  const { data: entries, error, refetch } = useHistoryQuery(memory.id);
+  return (
+    <GroupedList title="History" isPadded>
+      {entries ? (
+        <HistoryTimeline entries={entries} createdAt={memory.createdAt} audience="moderator" />
+      ) : error ? (
+        <ErrorView isCompact title="The history didn’t load" error={error} onRetry={refetch} />
+      ) : (
+        <LoadingView isCompact />
+      )}
+    </GroupedList>
+  );
+}
+
+/** Everything that a decision rests on, and the decision's buttons. */
+export function ReviewDetails({ latest }: { latest: Memory }) {
+  const session = useReviewSession(latest);
+  const { memory, opened, conflict } = session;
+  const reports = useReportedQueue().data?.items.find(({ id }) => id === memory.id)?.reports;
+  const panelHeight = Math.max(MIN_PANEL_HEIGHT, useSafeAreaFrame().height * PANEL_HEIGHT_FRACTION);
+  const snapshot = memory.status === 'pending' ? memory.lastReviewedSnapshot : null;
+  const itemCount = memory.media.length;
+
+  return (
+    <>
+      {/* A new version starts at the top, on its first page, with a reloaded history. */}
+      <ScreenContent
+        key={`${memory.revision}:${memory.status}`}
+        contentContainerStyle={styles.content}
+      >
+        {conflict && <ConflictNotice conflict={conflict} status={memory.status} />}
+        {memory.revision !== opened.revision && (
+          <ChangeList title="Changed since you opened it" before={opened} after={memory} />
+        )}
+        {reports && <ReportList reports={reports} />}
+        {snapshot && (
+          <ChangeList title="Changed since the last decision" before={snapshot} after={memory} />
+        )}
+        <View style={styles.preview}>
+          <View style={styles.summary}>
+            <AppText
+              variant="detailStrong"
+              color="textSecondary"
+              role="heading"
+              style={styles.summaryText}
+            >
+              {joinDetails('What visitors see', itemCount > 1 && formatCount(itemCount, 'page'))}
+            </AppText>
+            <StatusBadge status={memory.status} />
+          </View>
+          <View style={{ height: panelHeight }}>
+            <ContentPanel content={memory} />
+          </View>
+        </View>
+        <SpotCard memory={memory} />
+        <HistoryCard memory={memory} />
+      </ScreenContent>
+      <DecisionBar session={session} hasReports={reports !== undefined} />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { paddingTop: spacing.sm, paddingBottom: spacing.lg },
+  preview: { gap: spacing.sm },
+  summary: { flexDirection: 'row', gap: spacing.sm, paddingHorizontal: spacing.md },
+  summaryText: { flex: 1 },
+});
