@@ -22,7 +22,7 @@ export async function startPreview() {
   const server = fastify({ forceCloseConnections: true });
   await server.register(fastifyStatic, { root: await buildPreview() });
   const browser = await launchChromium();
-  const previewUrl = await server.listen({ host: '127.0.0.1' });
+  const previewUrl = await server.listen({ host: '127.0.0.1', port: 0 });
   const pageErrors = [];
 
   /** Launches the app on a new phone: a page with storage of its own. */
