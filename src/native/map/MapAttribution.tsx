@@ -1,0 +1,62 @@
+import mapboxLogo from '@iconify-icons/logos/mapbox';
+import { View } from 'react-native';
+import { SvgXml } from 'react-native-svg';
+
+import { AppText, Touchable } from '@/components/common';
+import { radii, sizes, spacing } from '@/constants/theme';
+import { defineStyles, usePalette } from '@/hooks/usePalette';
+
+import { links } from '../links';
+
+const LINE_HEIGHT = 16;
+const HIT_SLOP = {
+  top: (sizes.touchTarget - LINE_HEIGHT) / 2,
+  bottom: (sizes.touchTarget - LINE_HEIGHT) / 2,
+};
+const LOGO_WIDTH = 66;
+const LOGO_BODY = mapboxLogo.body.replace(/fill="[^"]*"/g, 'fill="currentColor"');
+const LOGO_XML = `<svg viewBox="0 0 ${mapboxLogo.width} ${mapboxLogo.height}">${LOGO_BODY}</svg>`;
+const ATTRIBUTION_LINKS = [
+  { label: '© Mapbox', url: 'https://www.mapbox.com/about/maps/' },
+  { label: '© OpenStreetMap', url: 'https://www.openstreetmap.org/copyright' },
+  { label: 'Improve this map', url: 'https://apps.mapbox.com/feedback/' },
+];
+
+function openLink(url: string) {
+  links.openUrl(url).catch((error: unknown) => console.warn(`Cannot open "${url}".`, error));
+}
+
+/** The logo and links that Mapbox's terms require on every map. */
+export function MapAttribution() {
+  const { colors } = usePalette();
+  const styles = useStyles();
+  return (
+    <View style={styles.attribution}>
+      <View accessible role="img" aria-label="Mapbox" style={styles.logo}>
+        <SvgXml xml={LOGO_XML} width={LOGO_WIDTH} height={LINE_HEIGHT} color={colors.text} />
+      </View>
+      <View style={styles.links}>
+        {ATTRIBUTION_LINKS.map(({ label, url }) => (
+          <Touchable key={url} role="link" hitSlop={HIT_SLOP} onPress={() => openLink(url)}>
+            <AppText color="textSecondary" allowFontScaling={false} style={styles.label}>
+              {label}
+            </AppText>
+          </Touchable>
+        ))}
+      </View>
+    </View>
+  );
+}
+
+const useStyles = defineStyles(({ colors }) => ({
+  attribution: { alignItems: 'flex-start', gap: spacing.xs, pointerEvents: 'box-none' },
+  logo: { marginStart: spacing.xs, pointerEvents: 'none' },
+  links: {
+    flexDirection: 'row',
+    gap: spacing.xs,
+    paddingHorizontal: spacing.sm,
+    borderRadius: radii.pill,
+    backgroundColor: colors.panel,
+  },
+  label: { fontSize: 10, lineHeight: LINE_HEIGHT },
+}));
