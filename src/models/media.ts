@@ -19,7 +19,7 @@ export interface MediaPicker {
   pickAudioFile: () => Promise<PickedFile[]>;
   /** The result of a pick during which Android destroyed the app's activity. */
   recoverInterruptedPick: () => Promise<PickedFile[]>;
-  /** Returns an upright JPEG within `MEDIA_LIMITS.image.maxLongEdgePx`. Rejects if undecodable. */
+  /** Returns an upright image within `MEDIA_LIMITS.image.maxLongEdgePx`. Rejects if undecodable. */
   downscaleImage: (file: PickedFile) => Promise<PickedFile>;
 }
 

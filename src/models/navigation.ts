@@ -1,6 +1,6 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
-import type { NearbyMemory } from '@thenabouts/domain';
+import type { MemoryStatus, NearbyMemory } from '@thenabouts/domain';
 
 export type TabParamList = {
   Map: undefined;
@@ -18,7 +18,8 @@ export type RootStackParamList = {
   Editor: { memoryId?: string };
   /** An owner's view of one memory: status, history and next step. */
   MemoryDetail: { memoryId: string };
-  Review: { memoryId: string };
+  /** `listedStatus` is the status in the list that opened the screen, which may be out of date. */
+  Review: { memoryId: string; listedStatus?: MemoryStatus };
 };
 
 export type RootScreenProps<Name extends keyof RootStackParamList> = NativeStackScreenProps<

@@ -43,8 +43,6 @@ export async function uploadMedia(
       method: 'POST',
       url: `/memories/${memoryId}/media`,
       data: form,
-      // Android takes the multipart type from this header.
-      headers: { 'Content-Type': 'multipart/form-data' },
       timeout: 0,
       signal: controller.signal,
       onUploadProgress: ({ progress = 0 }) => {
