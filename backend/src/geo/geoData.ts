@@ -1,0 +1,9 @@
+import type { Database } from '../database/database';
+
+export interface GeoData {
+  database: Database;
+}
+
+export function createGeoData(database: Database): GeoData {
+  return { database };
+}

@@ -1,0 +1,5 @@
+import type { RoutePlugin } from '../dependencies';
+
+export const geoRoutes: RoutePlugin = (_server, _dependencies, done) => {
+  done();
+};

@@ -1,0 +1,3 @@
+export interface GeoTables {
+  streetEdges: { id: number };
+}

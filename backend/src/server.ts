@@ -1,0 +1,56 @@
+import Fastify, { LogController, type FastifyInstance } from 'fastify';
+import { serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod';
+
+import { registerAuthentication } from './auth/authentication';
+import type { Dependencies } from './dependencies';
+import { geoRoutes } from './geo/geoRoutes';
+import { registerBodyParsers } from './http/bodyParsers';
+import { registerDefaultHeaders } from './http/defaultHeaders';
+import { createUnknownRouteError, sendErrorReply } from './http/errorHandler';
+import { healthRoutes } from './http/healthRoutes';
+import { buildLoggerOptions, registerRequestLog } from './http/logging';
+import { mediaRoutes } from './media/mediaRoutes';
+import { nearbyRoutes } from './memories/nearbyRoutes';
+import { ownerRoutes } from './memories/ownerRoutes';
+import { readRoutes } from './memories/readRoutes';
+import { decisionRoutes } from './moderation/decisionRoutes';
+
+/** Twice the longest valid body: a story of astral characters, each written as two JSON escapes. */
+const MAX_JSON_BODY_BYTES = 128 * 1024;
+
+const ROUTE_PLUGINS = [
+  healthRoutes,
+  nearbyRoutes,
+  readRoutes,
+  ownerRoutes,
+  mediaRoutes,
+  decisionRoutes,
+  geoRoutes,
+];
+
+/** Builds the API. The caller may add hooks and routes before it listens. */
+export function createServer(dependencies: Dependencies): FastifyInstance {
+  const { config } = dependencies;
+  const server = Fastify({
+    logger: buildLoggerOptions(config),
+    logController: new LogController({ disableRequestLogging: true }),
+    trustProxy: config.trustedProxies.length > 0 && config.trustedProxies,
+    bodyLimit: MAX_JSON_BODY_BYTES,
+    frameworkErrors: sendErrorReply,
+    // Fastify's own 503 has no error code, and the database stays open until the last reply.
+    return503OnClosing: false,
+  });
+  server.setValidatorCompiler(validatorCompiler);
+  server.setSerializerCompiler(serializerCompiler);
+  server.setErrorHandler(sendErrorReply);
+  server.setNotFoundHandler((request, reply) => {
+    sendErrorReply(createUnknownRouteError(), request, reply);
+  });
+
+  registerRequestLog(server);
+  registerDefaultHeaders(server);
+  registerBodyParsers(server);
+  registerAuthentication(server, dependencies);
+  for (const plugin of ROUTE_PLUGINS) void server.register(plugin, dependencies);
+  return server;
+}
