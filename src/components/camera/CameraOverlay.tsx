@@ -1,0 +1,135 @@
+import { getDistanceBand, type NearbyMemory } from '@thenabouts/domain';
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
+
+import { spacing } from '@/constants/theme';
+import { useHeadingTracker } from '@/contexts/HeadingContext';
+import { useAiming } from '@/hooks/camera/useAiming';
+import { useAimValues } from '@/hooks/camera/useAimValues';
+import type { CameraAccess } from '@/hooks/camera/useCameraAccess';
+import { useCameraBlocker } from '@/hooks/camera/useCameraBlocker';
+import { useCapturedMemory } from '@/hooks/camera/useCapturedMemory';
+import { useManualCapture } from '@/hooks/camera/useManualCapture';
+import { useOverlayInsets } from '@/hooks/camera/useOverlayInsets';
+import type { Sighting } from '@/models/sighting';
+import { createCaptureMachine } from '@/services/capture/captureMachine';
+import type { Viewport } from '@/services/capture/projection';
+
+import { BlockerCard } from './BlockerCard';
+import { CapturedContent } from './CapturedContent';
+import { GuidancePanel } from './GuidancePanel';
+import { OtherMarkers } from './OtherMarkers';
+import { PanelTransition } from './PanelTransition';
+import { PositionNotices } from './PositionNotices';
+import { Radar, RADAR_SIZE } from './Radar';
+import { TargetMarker } from './TargetMarker';
+
+interface CameraOverlayProps {
+  targetId: string;
+  /** Null without a fix. */
+  target: Sighting | null;
+  others: Sighting[];
+  viewport: Viewport;
+  cameraAccess: CameraAccess;
+  /** Prevents a capture, as while a sheet covers the screen. */
+  isAimingPaused: boolean;
+  onMarkerPress: (memories: NearbyMemory[]) => void;
+  onExit: () => void;
+}
+
+/** Everything over the camera image for one target. Mount it anew for another target. */
+export function CameraOverlay({
+  targetId,
+  target,
+  others,
+  viewport,
+  cameraAccess,
+  isAimingPaused,
+  onMarkerPress,
+  onExit,
+}: CameraOverlayProps) {
+  const { top, bottom, horizontal } = useOverlayInsets();
+  const [machine] = useState(createCaptureMachine);
+  const { forceCapture, dismissCapture } = machine.getState();
+  const isCaptured = useStore(machine, ({ phase }) => phase === 'captured');
+  const compassStatus = useStore(useHeadingTracker(), (state) => state.compassStatus);
+  const [wasOpened, setWasOpened] = useState(false);
+
+  const { capturedMemory, isMemoryWithdrawn, loadError } = useCapturedMemory(targetId, machine);
+  const blocker = useCameraBlocker(cameraAccess.status, isMemoryWithdrawn);
+  const isInRange = target !== null && getDistanceBand(target.distanceM) === 'camera';
+  const canCapture = isInRange && !blocker;
+  const isPanelOpen = isCaptured && canCapture;
+
+  useAiming(machine, canCapture && !isAimingPaused ? target.bearingDeg : null);
+  const aim = useAimValues(machine);
+  const isManualCaptureOffered = useManualCapture(!isCaptured && !blocker, compassStatus);
+
+  function closePanel() {
+    setWasOpened(true);
+    dismissCapture();
+  }
+
+  return (
+    <>
+      {target && !blocker && (
+        <>
+          <View style={[styles.layer, isPanelOpen && styles.hidden]}>
+            <OtherMarkers
+              sightings={others}
+              pose={aim.pose}
+              viewport={viewport}
+              topInset={top + RADAR_SIZE}
+              onPress={onMarkerPress}
+            />
+            <TargetMarker
+              sighting={target}
+              aim={aim}
+              viewport={viewport}
+              onPress={wasOpened && isInRange ? forceCapture : undefined}
+            />
+            <View style={[styles.footer, { bottom, left: horizontal, right: horizontal }]}>
+              <PositionNotices isOnSpot={target.isOnSpot} />
+              <GuidancePanel
+                target={target}
+                isInRange={isInRange}
+                compassStatus={compassStatus}
+                instruction={aim.instruction}
+                onShowMemory={isManualCaptureOffered ? forceCapture : undefined}
+              />
+            </View>
+          </View>
+          <View style={[styles.radar, { top, right: horizontal }]}>
+            <Radar target={target} others={others} aim={aim} isCompact={isPanelOpen} />
+          </View>
+        </>
+      )}
+      {isCaptured && (
+        <PanelTransition markerBearingDeg={target?.bearingDeg} viewport={viewport}>
+          <CapturedContent
+            memory={capturedMemory}
+            loadError={loadError}
+            isHidden={!isPanelOpen}
+            onRetry={forceCapture}
+            onClose={closePanel}
+          />
+        </PanelTransition>
+      )}
+      {blocker && (
+        <BlockerCard
+          blocker={blocker}
+          onRequestCamera={cameraAccess.requestAccess}
+          onExit={onExit}
+        />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  layer: { position: 'absolute', inset: 0, overflow: 'hidden', pointerEvents: 'box-none' },
+  hidden: { display: 'none' },
+  footer: { position: 'absolute', gap: spacing.sm, pointerEvents: 'box-none' },
+  radar: { position: 'absolute', pointerEvents: 'none' },
+});

@@ -1,0 +1,92 @@
+import { CAMERA_RANGE_M } from '@thenabouts/domain';
+import { StyleSheet, View } from 'react-native';
+import type { SharedValue } from 'react-native-reanimated';
+
+import { AppText, BlurPanel, Icon, PillButton, type IconName } from '@/components/common';
+import { radii, spacing } from '@/constants/theme';
+import { useAnnouncement } from '@/hooks/camera/useAnnouncement';
+import { defineStyles } from '@/hooks/usePalette';
+import type { CompassStatus } from '@/models/pose';
+import type { AimInstruction, Sighting } from '@/models/sighting';
+import { formatDistance, joinDetails } from '@/utils/format';
+
+import { GuidanceRow, type GuidanceRowProps } from './GuidanceRow';
+import { InstructionRows } from './InstructionRows';
+
+const CALIBRATION_HINT = 'To calibrate it, move your phone in a figure 8, away from metal.';
+const COMPASS_HINTS: Partial<Record<CompassStatus, { icon: IconName; text: string }>> = {
+  unreliable: { icon: 'infinite', text: `Compass unreliable. ${CALIBRATION_HINT}` },
+  missing: { icon: 'infinite', text: `Does your phone have one? ${CALIBRATION_HINT}` },
+  flatOnly: { icon: 'compass', text: 'Hold your phone flat and aim with its top edge.' },
+};
+
+interface GuidancePanelProps {
+  target: Sighting;
+  isInRange: boolean;
+  compassStatus: CompassStatus;
+  instruction: SharedValue<AimInstruction>;
+  /** Shows the "Show memory" button. */
+  onShowMemory?: () => void;
+}
+
+/** The next step toward the memory: which way to turn, or what stands in the way. */
+export function GuidancePanel({
+  target,
+  isInRange,
+  compassStatus,
+  instruction,
+  onShowMemory,
+}: GuidancePanelProps) {
+  const styles = useStyles();
+  const distance = formatDistance(target.distanceM);
+  const targetDescription = joinDetails(distance, target.memory.title);
+  const hint = isInRange ? COMPASS_HINTS[compassStatus] : undefined;
+
+  let obstacle: GuidanceRowProps | null = null;
+  if (!isInRange) {
+    const detail = `${distance} away. It opens within ${CAMERA_RANGE_M}\u00A0m.`;
+    obstacle = { icon: 'walk', title: 'Move closer', detail };
+  } else if (compassStatus === 'missing') {
+    obstacle = {
+      icon: 'compass-outline',
+      title: 'No compass',
+      detail: targetDescription,
+      detailLineCount: 1,
+    };
+  }
+  useAnnouncement([obstacle?.title, hint?.text].filter(Boolean).join('. '));
+
+  return (
+    <BlurPanel style={styles.panel} testID="guidance-panel">
+      {obstacle ? (
+        <GuidanceRow {...obstacle} />
+      ) : (
+        <InstructionRows instruction={instruction} targetDescription={targetDescription} />
+      )}
+      {hint && (
+        <View style={styles.hint}>
+          <Icon name={hint.icon} size={22} color="warning" />
+          <AppText variant="detail" style={styles.hintText}>
+            {hint.text}
+          </AppText>
+        </View>
+      )}
+      {isInRange && onShowMemory && (
+        <PillButton label="Show memory" icon="eye" onPress={onShowMemory} />
+      )}
+    </BlurPanel>
+  );
+}
+
+const useStyles = defineStyles(({ colors }) => ({
+  panel: { padding: spacing.md, gap: spacing.sm + spacing.xs, borderRadius: radii.sheet },
+  hint: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm + spacing.xs,
+    paddingTop: spacing.sm + spacing.xs,
+    borderTopWidth: StyleSheet.hairlineWidth,
+    borderColor: colors.separator,
+  },
+  hintText: { flex: 1 },
+}));

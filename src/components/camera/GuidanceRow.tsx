@@ -1,0 +1,42 @@
+import { View } from 'react-native';
+
+import { AppText, Icon, type IconName } from '@/components/common';
+import { radii, spacing } from '@/constants/theme';
+import { defineStyles } from '@/hooks/usePalette';
+
+export interface GuidanceRowProps {
+  icon: IconName;
+  title: string;
+  detail: string;
+  detailLineCount?: number;
+}
+
+export function GuidanceRow({ icon, title, detail, detailLineCount }: GuidanceRowProps) {
+  const styles = useStyles();
+  return (
+    <View accessible style={styles.row}>
+      <View style={styles.iconCircle}>
+        <Icon name={icon} size={26} />
+      </View>
+      <View style={styles.text}>
+        <AppText variant="heading">{title}</AppText>
+        <AppText variant="detail" color="textSecondary" numberOfLines={detailLineCount}>
+          {detail}
+        </AppText>
+      </View>
+    </View>
+  );
+}
+
+const useStyles = defineStyles(({ colors }) => ({
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm + spacing.xs },
+  iconCircle: {
+    width: spacing.xxl,
+    height: spacing.xxl,
+    alignItems: 'center',
+    justifyContent: 'center',
+    backgroundColor: colors.control,
+    borderRadius: radii.pill,
+  },
+  text: { flex: 1 },
+}));

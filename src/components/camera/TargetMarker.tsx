@@ -1,0 +1,87 @@
+import { StyleSheet } from 'react-native';
+import Animated, { clamp, useAnimatedStyle } from 'react-native-reanimated';
+
+import { AppText, Touchable } from '@/components/common';
+import { spacing } from '@/constants/theme';
+import type { AimValues } from '@/hooks/camera/useAimValues';
+import { useAnimatedBearing } from '@/hooks/camera/useAnimatedBearing';
+import type { Sighting } from '@/models/sighting';
+import { projectBearing, type Viewport } from '@/services/capture/projection';
+
+import { DWELL_RING_SIZE, DwellRing } from './DwellRing';
+import { EdgeArrow } from './EdgeArrow';
+import { MarkerLabel } from './MarkerLabel';
+import { formatSightingDetails, getSightingIcon } from './sightingLabels';
+import { SpotAnchor } from './SpotAnchor';
+
+const LABEL_WIDTH = 232;
+const ANCHOR_HEIGHT = 300;
+const MAX_LABEL_SHIFT = LABEL_WIDTH / 2 - spacing.lg;
+
+interface TargetMarkerProps {
+  sighting: Sighting;
+  aim: AimValues;
+  viewport: Viewport;
+  /** Makes the ring a button. */
+  onPress?: () => void;
+}
+
+export function TargetMarker({ sighting, aim, viewport, onPress }: TargetMarkerProps) {
+  const { pose, dwellProgress } = aim;
+  const bearingDeg = useAnimatedBearing(sighting.bearingDeg);
+  const maxLabelOffset = Math.max(0, (viewport.width - LABEL_WIDTH) / 2 - spacing.sm);
+
+  // The dwell starts near the side of the screen, where a centred label would be cut off.
+  const labelStyle = useAnimatedStyle(() => {
+    const currentPose = pose.get();
+    const x = (currentPose && projectBearing(bearingDeg.get(), currentPose, viewport))?.x ?? 0;
+    const shift = clamp(x, -maxLabelOffset, maxLabelOffset) - x;
+    const overflow = Math.abs(x) - viewport.width / 2;
+    return {
+      opacity: clamp(1 - overflow / (DWELL_RING_SIZE / 4), 0, 1),
+      transform: [{ translateX: clamp(shift, -MAX_LABEL_SHIFT, MAX_LABEL_SHIFT) }],
+    };
+  });
+  const ring = <DwellRing icon={getSightingIcon(sighting)} progress={dwellProgress} />;
+
+  return (
+    <>
+      <SpotAnchor
+        bearingDeg={bearingDeg}
+        pose={pose}
+        viewport={viewport}
+        width={LABEL_WIDTH}
+        height={ANCHOR_HEIGHT}
+      >
+        {onPress ? (
+          <Touchable aria-label="Open this memory again" onPress={onPress}>
+            {ring}
+          </Touchable>
+        ) : (
+          ring
+        )}
+        <Animated.View style={[styles.labelRow, labelStyle]}>
+          <MarkerLabel accessible style={styles.label} testID="target-label">
+            <AppText variant="bodyStrong" numberOfLines={2} isCentered>
+              {sighting.memory.title}
+            </AppText>
+            <AppText variant="detailStrong" color="accentText" isCentered>
+              {formatSightingDetails(sighting)}
+            </AppText>
+          </MarkerLabel>
+        </Animated.View>
+      </SpotAnchor>
+      <EdgeArrow bearingDeg={bearingDeg} pose={pose} viewport={viewport} />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  labelRow: {
+    position: 'absolute',
+    top: (ANCHOR_HEIGHT + DWELL_RING_SIZE) / 2 + spacing.sm,
+    width: LABEL_WIDTH,
+    alignItems: 'center',
+  },
+  label: { paddingHorizontal: spacing.md, paddingVertical: spacing.sm },
+});
