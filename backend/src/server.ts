@@ -2,11 +2,14 @@ import Fastify, { LogController, type FastifyInstance } from 'fastify';
 import { serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod';
 
 import { registerAuthentication } from './auth/authentication';
+import { authRoutes } from './auth/authRoutes';
+import { profileRoutes } from './auth/profileRoutes';
 import type { Dependencies } from './dependencies';
 import { geoRoutes } from './geo/geoRoutes';
 import { registerBodyParsers } from './http/bodyParsers';
 import { registerDefaultHeaders } from './http/defaultHeaders';
 import { createUnknownRouteError, sendErrorReply } from './http/errorHandler';
+import { registerGracefulClose } from './http/gracefulClose';
 import { healthRoutes } from './http/healthRoutes';
 import { buildLoggerOptions, registerRequestLog } from './http/logging';
 import { mediaRoutes } from './media/mediaRoutes';
@@ -14,17 +17,23 @@ import { nearbyRoutes } from './memories/nearbyRoutes';
 import { ownerRoutes } from './memories/ownerRoutes';
 import { readRoutes } from './memories/readRoutes';
 import { decisionRoutes } from './moderation/decisionRoutes';
+import { queueRoutes } from './moderation/queueRoutes';
+import { reportRoutes } from './moderation/reportRoutes';
 
 /** Twice the longest valid body: a story of astral characters, each written as two JSON escapes. */
 const MAX_JSON_BODY_BYTES = 128 * 1024;
 
 const ROUTE_PLUGINS = [
   healthRoutes,
+  authRoutes,
+  profileRoutes,
   nearbyRoutes,
   readRoutes,
   ownerRoutes,
   mediaRoutes,
+  queueRoutes,
   decisionRoutes,
+  reportRoutes,
   geoRoutes,
 ];
 
@@ -47,7 +56,8 @@ export function createServer(dependencies: Dependencies): FastifyInstance {
     sendErrorReply(createUnknownRouteError(), request, reply);
   });
 
-  registerRequestLog(server);
+  registerGracefulClose(server);
+  if (config.logLevel === 'debug') registerRequestLog(server);
   registerDefaultHeaders(server);
   registerBodyParsers(server);
   registerAuthentication(server, dependencies);

@@ -35,7 +35,7 @@ export const ownerRoutes: RoutePlugin = (server, dependencies, done) => {
     {
       config,
       schema: {
-        summary: 'Edit an own memory',
+        summary: 'Edit a memory, as its owner',
         description: 'A change makes an active memory pending, and a rejected one a draft.',
         params: idParamsSchema,
         body: memoryUpdateSchema,
@@ -53,7 +53,7 @@ export const ownerRoutes: RoutePlugin = (server, dependencies, done) => {
     {
       config,
       schema: {
-        summary: 'Delete an own memory and its files',
+        summary: 'Delete a memory and its files, as its owner',
         params: idParamsSchema,
         response: noContentResponse,
       },
@@ -69,7 +69,7 @@ export const ownerRoutes: RoutePlugin = (server, dependencies, done) => {
     {
       config,
       schema: {
-        summary: 'Submit an own draft for review',
+        summary: 'Submit a draft for review, as its owner',
         params: idParamsSchema,
         response: { 200: memorySchema },
       },

@@ -36,7 +36,7 @@ export const readRoutes: RoutePlugin = (server, dependencies, done) => {
     {
       config: { access: 'signedIn' },
       schema: {
-        summary: 'List own memories, last changed first',
+        summary: 'List the caller’s memories, last changed first',
         response: { 200: memorySchema.array() },
       },
     },

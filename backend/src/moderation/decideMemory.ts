@@ -9,11 +9,10 @@ import { applyTransition } from '../memories/applyTransition';
 import { takeContentSnapshot } from '../memories/contentSnapshot';
 import { requireVisibleMemory, type MemoryTarget } from '../memories/memoryAccess';
 import { lockMemory, type StoredMemory } from '../memories/memoryQueries';
-
-export type DecisionEvent = Exclude<MemoryEvent, 'edit' | 'submit'>;
+import { deleteReports } from './reports';
 
 export interface Decision {
-  event: DecisionEvent;
+  event: Exclude<MemoryEvent, 'edit' | 'submit'>;
   /** The revision that the moderator saw. */
   revision?: number;
   reason?: string;
@@ -61,6 +60,7 @@ export function decideMemory(
       );
     }
 
+    if (event === 'deactivate') await deleteReports(transaction, memoryId);
     const { ownerId, title } = memory;
     await enqueueDecisionMail(transaction, { event, ownerId, title, reason });
     return applyTransition(transaction, memory, {

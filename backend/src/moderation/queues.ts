@@ -11,7 +11,7 @@ export interface QueueEntry {
   queuedAt: Date;
 }
 
-type QueueQuery = SelectQueryBuilder<Tables, never, QueueEntry>;
+export type QueueQuery = SelectQueryBuilder<Tables, never, QueueEntry>;
 
 export interface QueuePage {
   memories: StoredMemory[];
