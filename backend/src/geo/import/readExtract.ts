@@ -1,0 +1,127 @@
+import { toCoordinates, type Coordinates } from '@thenabouts/domain';
+
+import { appendToGroup } from '../collections';
+import type { OsmElement, OsmSource, OsmTags } from '../osm/elements';
+import { describePlace, type PlaceDescription } from '../osm/placeTags';
+import { isStreet, isUnderground, isWalkable } from '../osm/streetTags';
+import { NodeIndex } from './nodeIndex';
+import { computeMeanPosition, PlaceCollector, type DistinctPlace } from './placeCollector';
+
+/** Bounds the nodes that are kept to locate one named area. */
+const MAX_OUTLINE_SAMPLE_COUNT = 8;
+
+export interface StreetWay {
+  refs: number[];
+  name: string | null;
+  isWalkable: boolean;
+  isUnderground: boolean;
+}
+
+export interface ExtractContent {
+  streets: StreetWay[];
+  nodes: NodeIndex;
+  places: DistinctPlace[];
+}
+
+/** A place whose position follows from the nodes `refs`. */
+interface PlaceOutline {
+  place: PlaceDescription;
+  refs: number[];
+}
+
+interface Multipolygon {
+  tags: OsmTags;
+  outline?: PlaceOutline;
+}
+
+async function visitElements<Type extends OsmElement['type']>(
+  source: OsmSource,
+  type: Type,
+  visit: (element: Extract<OsmElement, { type: Type }>) => void,
+): Promise<void> {
+  for await (const elements of source(type)) {
+    for (const element of elements) {
+      if (element.type === type) visit(element as Extract<OsmElement, { type: Type }>);
+    }
+  }
+}
+
+function sampleRefs(refs: number[]): number[] {
+  const distinctRefs = refs[0] === refs.at(-1) ? refs.slice(1) : refs;
+  const step = Math.ceil(distinctRefs.length / MAX_OUTLINE_SAMPLE_COUNT);
+  return distinctRefs.filter((_, index) => index % step === 0);
+}
+
+function createStreet(refs: number[], tags: OsmTags, place?: PlaceDescription): StreetWay {
+  const name = place?.name ?? null;
+  return { refs, name, isWalkable: isWalkable(tags), isUnderground: isUnderground(tags) };
+}
+
+/** The squares, parks and buildings that are mapped as relations, by the id of each member way. */
+async function readMultipolygons(source: OsmSource): Promise<Map<number, Multipolygon[]>> {
+  const multipolygonsByWayId = new Map<number, Multipolygon[]>();
+  await visitElements(source, 'relation', ({ tags, members }) => {
+    if (tags?.type !== 'multipolygon') return;
+    const place = describePlace(tags);
+    if (!place && !isStreet(tags)) return;
+    const multipolygon = { tags, outline: place && { place, refs: [] } };
+    for (const { type, ref } of members) {
+      if (type === 'way') appendToGroup(multipolygonsByWayId, ref, multipolygon);
+    }
+  });
+  return multipolygonsByWayId;
+}
+
+async function readWays(source: OsmSource) {
+  const multipolygonsByWayId = await readMultipolygons(source);
+  const streets: StreetWay[] = [];
+  const areas = new Set<PlaceOutline>();
+  const lines: PlaceOutline[] = [];
+  await visitElements(source, 'way', ({ id, refs, tags = {} }) => {
+    const place = describePlace(tags);
+    if (isStreet(tags)) streets.push(createStreet(refs, tags, place));
+    if (place && refs[0] === refs.at(-1)) areas.add({ place, refs: sampleRefs(refs) });
+    else if (place) lines.push({ place, refs });
+
+    for (const { tags: areaTags, outline } of multipolygonsByWayId.get(id) ?? []) {
+      if (isStreet(areaTags)) streets.push(createStreet(refs, areaTags, outline?.place));
+      if (!outline) continue;
+      outline.refs.push(...sampleRefs(refs));
+      areas.add(outline);
+    }
+  });
+  return { streets, areas: [...areas], lines };
+}
+
+/**
+ * Reads relations, then ways, then nodes, so that only what streets and named places refer to is
+ * ever held in memory. The source need not be sorted.
+ */
+export async function readExtract(source: OsmSource): Promise<ExtractContent> {
+  const { streets, areas, lines } = await readWays(source);
+  const nodes = new NodeIndex([...streets, ...areas, ...lines]);
+  const places = new PlaceCollector();
+  await visitElements(source, 'node', (node) => {
+    // Some tools write a node without a location as an out-of-range coordinate.
+    if (Math.abs(node.lat) > 90 || Math.abs(node.lon) > 180) return;
+    nodes.storeNode(node);
+    const place = node.tags && describePlace(node.tags);
+    if (place) places.addPlace(place, { lat: node.lat, lng: node.lon });
+  });
+
+  const getPositions = (refs: number[]): Coordinates[] =>
+    refs
+      .map((id) => nodes.getPosition(nodes.findIndex(id)))
+      .filter((position) => position !== undefined)
+      .map(toCoordinates);
+  for (const { place, refs } of areas) {
+    const positions = getPositions(refs);
+    if (positions.length > 0) places.addPlace(place, computeMeanPosition(positions));
+  }
+  for (const { place, refs } of lines) {
+    const positions = getPositions(refs);
+    const middle = positions[Math.floor(positions.length / 2)];
+    if (middle) places.addPlace(place, middle);
+  }
+  return { streets, nodes, places: places.listDistinctPlaces() };
+}
