@@ -11,7 +11,6 @@ export interface InboxMessage {
   recipients: string[];
   subject: string;
   text: string;
-  html: string | null;
   receivedAt: string;
   /** The code of a sign-in mail, else null. */
   signInCode: string | null;

@@ -20,7 +20,8 @@ export function spawnExpo(
   args: string[],
   options: SpawnOptions,
 ): ChildProcess {
-  return spawn(process.execPath, [EXPO_CLI_PATH, ...args], {
+  // Makes `--localhost` listen on 127.0.0.1 also where that name resolves to ::1 first.
+  return spawn(process.execPath, ['--dns-result-order=ipv4first', EXPO_CLI_PATH, ...args], {
     ...options,
     cwd: path.join(import.meta.dirname, project),
     env: { ...process.env, ...EXPO_ENVIRONMENT, ...options.env },
