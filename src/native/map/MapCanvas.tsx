@@ -4,7 +4,7 @@ import {
   type CameraRef,
   type InitialViewState,
 } from '@maplibre/maplibre-react-native';
-import { normalizeSignedAngleDeg, toLngLat } from '@thenabouts/domain';
+import { toLngLat } from '@thenabouts/domain';
 import { useEffect, useRef, useState } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
 
@@ -13,6 +13,7 @@ import type { MapViewport, MapViewProps } from '@/models/map';
 
 import { MapMarkerView } from './MapMarkerView';
 import { MapOverlayView } from './MapOverlayView';
+import { wrapLngLat } from './wrapLngLat';
 
 const ANIMATION_DURATION_MS = 600;
 const MAX_ZOOM = 19;
@@ -92,9 +93,7 @@ export function MapCanvas({
       doubleTapZoom={isInteractive}
       doubleTapHoldZoom={isInteractive}
       onDidFinishLoadingStyle={() => setIsStyleLoaded(true)}
-      onPress={({ nativeEvent: { lngLat } }) =>
-        onPress?.({ lat: lngLat[1], lng: normalizeSignedAngleDeg(lngLat[0]) })
-      }
+      onPress={({ nativeEvent }) => onPress?.(wrapLngLat(nativeEvent.lngLat))}
       onRegionDidChange={({ nativeEvent: { center, zoom, userInteraction } }) => {
         // Earlier events can describe MapLibre's default camera.
         if (!isStyleLoaded) return;

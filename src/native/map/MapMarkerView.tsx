@@ -1,9 +1,11 @@
 import { Marker, ViewAnnotation, type ViewAnnotationRef } from '@maplibre/maplibre-react-native';
-import { toCoordinates, toLngLat } from '@thenabouts/domain';
+import { toLngLat } from '@thenabouts/domain';
 import { useEffect, useRef } from 'react';
 import { View, type NativeSyntheticEvent } from 'react-native';
 
 import type { MapMarker } from '@/models/map';
+
+import { wrapLngLat } from './wrapLngLat';
 
 const PRESS_ACTIONS = [{ name: 'activate' }];
 
@@ -51,7 +53,7 @@ export function MapMarkerView({ marker, zIndex }: { marker: MapMarker; zIndex: n
       {...commonProps}
       ref={annotationRef}
       draggable
-      onDragEnd={({ nativeEvent }) => onDragEnd(toCoordinates(nativeEvent.lngLat))}
+      onDragEnd={({ nativeEvent }) => onDragEnd(wrapLngLat(nativeEvent.lngLat))}
     >
       {content}
     </ViewAnnotation>
