@@ -1,3 +1,4 @@
+import type { Memory } from '@thenabouts/domain';
 import { useState } from 'react';
 
 import {
@@ -12,9 +13,9 @@ import { ReviewDetails } from '@/components/moderation/ReviewDetails';
 import { useMemoryQuery } from '@/hooks/useMemoryQuery';
 import type { RootScreenProps } from '@/models/navigation';
 import { hasErrorCode } from '@/services/api/apiError';
-import type { Memory } from '@thenabouts/domain';
 
-function ReviewBody({ memoryId, onLeave }: { memoryId: string; onLeave: () => void }) {
+function ReviewBody({ route, navigation }: RootScreenProps<'Review'>) {
+  const { memoryId, listedStatus } = route.params;
   const query = useMemoryQuery(memoryId, { isPolling: true });
   // A review starts from a fresh reply, never a cached one. It then outlives failed reloads and
   // the cache reset of a new sign-in, so that a typed reason is not lost.
@@ -23,19 +24,19 @@ function ReviewBody({ memoryId, onLeave }: { memoryId: string; onLeave: () => vo
     setLatest(query.data);
   }
 
-  if (hasErrorCode(query.error, 'not_found')) {
+  if (query.isFetchedAfterMount && hasErrorCode(query.error, 'not_found')) {
     return (
       <ScreenContent>
         <StateView
           icon="trash-outline"
           title="This memory is gone"
           message="Its author deleted it, or is reworking it after a rejection. There is nothing to decide."
-          action={{ label: 'Go back', onPress: onLeave }}
+          action={{ label: 'Go back', onPress: () => navigation.goBack() }}
         />
       </ScreenContent>
     );
   }
-  if (latest) return <ReviewDetails latest={latest} />;
+  if (latest) return <ReviewDetails latest={latest} listedStatus={listedStatus} />;
   if (!query.error || query.isFetching) return <LoadingView label="Loading the memory…" />;
   return (
     <ScreenContent>
@@ -44,13 +45,11 @@ function ReviewBody({ memoryId, onLeave }: { memoryId: string; onLeave: () => vo
   );
 }
 
-export function ReviewScreen({ route, navigation }: RootScreenProps<'Review'>) {
-  const { memoryId } = route.params;
-  const goBack = () => navigation.goBack();
+export function ReviewScreen(props: RootScreenProps<'Review'>) {
   return (
     <Screen testID="review-screen">
-      <ScreenHeader title="Review" dismissKind="back" onDismiss={goBack} />
-      <ReviewBody key={memoryId} memoryId={memoryId} onLeave={goBack} />
+      <ScreenHeader title="Review" dismissKind="back" onDismiss={() => props.navigation.goBack()} />
+      <ReviewBody key={props.route.params.memoryId} {...props} />
     </Screen>
   );
 }

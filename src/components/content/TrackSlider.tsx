@@ -1,3 +1,4 @@
+import { useEffect } from 'react';
 import { View, type NativeSyntheticEvent } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, {
@@ -8,7 +9,6 @@ import Animated, {
   type SharedValue,
 } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
-import { useEffect } from 'react';
 
 import { radii, shadows, sizes } from '@/constants/theme';
 import { useMeasuredSize } from '@/hooks/content/useMeasuredSize';

@@ -1,3 +1,4 @@
+import { isSubmitted } from '@thenabouts/domain';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -7,7 +8,6 @@ import type { Decision } from '@/hooks/moderation/useDecisionMutation';
 import type { ReviewSession } from '@/hooks/moderation/useReviewSession';
 import { getErrorMessage } from '@/services/api/apiError';
 import { REJECTION_PRESETS } from '@/services/moderation/reasons';
-import { isSubmitted } from '@thenabouts/domain';
 
 import { ReasonSheet } from './ReasonSheet';
 
@@ -32,7 +32,7 @@ export function DecisionBar({
 }) {
   const { memory, conflict, activeDecision, decisionError, submitDecision } = session;
   const [isSheetOpen, setIsSheetOpen] = useState(false);
-  if (conflict && isSheetOpen) setIsSheetOpen(false);
+  if (isSheetOpen && (conflict || session.isDecided)) setIsSheetOpen(false);
   const refusalKind = memory.status === 'active' ? 'deactivate' : 'reject';
   const refusal = REFUSALS[refusalKind];
 

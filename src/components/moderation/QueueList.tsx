@@ -60,7 +60,9 @@ export function QueueList<Item extends Memory>({ query, emptyState }: QueueListP
             <QueueRow
               memory={item}
               nowMs={dataUpdatedAt}
-              onPress={() => navigation.navigate('Review', { memoryId: item.id })}
+              onPress={() =>
+                navigation.navigate('Review', { memoryId: item.id, listedStatus: item.status })
+              }
             />
           </GroupedCell>
         )}

@@ -1,4 +1,4 @@
-import type { Memory } from '@thenabouts/domain';
+import type { Memory, MemoryStatus } from '@thenabouts/domain';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
 
@@ -42,9 +42,14 @@ function HistoryCard({ memory }: { memory: Memory }) {
   );
 }
 
+interface ReviewDetailsProps {
+  latest: Memory;
+  listedStatus?: MemoryStatus;
+}
+
 /** Everything that a decision rests on, and the decision's buttons. */
-export function ReviewDetails({ latest }: { latest: Memory }) {
-  const session = useReviewSession(latest);
+export function ReviewDetails({ latest, listedStatus }: ReviewDetailsProps) {
+  const session = useReviewSession(latest, listedStatus);
   const { memory, opened, conflict } = session;
   const reports = useReportedQueue().data?.items.find(({ id }) => id === memory.id)?.reports;
   const panelHeight = Math.max(MIN_PANEL_HEIGHT, useSafeAreaFrame().height * PANEL_HEIGHT_FRACTION);

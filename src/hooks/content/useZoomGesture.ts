@@ -1,7 +1,7 @@
+import { useEffect } from 'react';
 import { Gesture, type GestureTouchEvent } from 'react-native-gesture-handler';
 import { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
-import { useEffect } from 'react';
 
 import type { Size } from '@/models/content';
 import { clampTranslation, scaleAboutFocus } from '@/services/content/zoomGeometry';

@@ -1,6 +1,6 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
-import type { Memory } from '@thenabouts/domain';
+import type { Memory, MemoryStatus } from '@thenabouts/domain';
 import { useEffect, useState } from 'react';
 
 import { findConflict, selectNextMemory } from '@/services/moderation/reviewFlow';
@@ -17,18 +17,19 @@ export type ReviewSession = ReturnType<typeof useReviewSession>;
  * One moderator's review of one memory. `latest` may change at any time, but decisions keep naming
  * the revision of `seen` until the moderator calls `acceptLatest`.
  */
-export function useReviewSession(latest: Memory) {
+export function useReviewSession(latest: Memory, listedStatus: MemoryStatus = latest.status) {
   const navigation = useNavigation();
   const { refetch: refetchQueue } = usePendingQueue();
-  const [opened] = useState(latest);
-  const [seen, setSeen] = useState(latest);
-  const [decidableRevision, setDecidableRevision] = useState<number | null>(null);
+  // A status that changed between the list's reply and this one is a conflict too.
+  const [opened] = useState({ ...latest, status: listedStatus });
+  const [seen, setSeen] = useState(opened);
+  const [decidable, setDecidable] = useState<Memory | null>(null);
   const decision = useDecisionMutation(seen);
 
   useEffect(() => {
-    const timer = setTimeout(() => setDecidableRevision(seen.revision), DECISION_DELAY_MS);
+    const timer = setTimeout(() => setDecidable(seen), DECISION_DELAY_MS);
     return () => clearTimeout(timer);
-  }, [seen.revision]);
+  }, [seen]);
 
   const nextLookup = useMutation({
     mutationFn: async () => {
@@ -42,7 +43,10 @@ export function useReviewSession(latest: Memory) {
   function openNext() {
     nextLookup.mutate(undefined, {
       onSuccess: (next) => {
-        if (next) navigation.dispatch(StackActions.replace('Review', { memoryId: next.id }));
+        if (next)
+          navigation.dispatch(
+            StackActions.replace('Review', { memoryId: next.id, listedStatus: next.status }),
+          );
         else navigation.goBack();
       },
     });
@@ -58,8 +62,9 @@ export function useReviewSession(latest: Memory) {
     /** The version that the screen opened with. */
     opened,
     conflict,
-    canDecide: decidableRevision === seen.revision,
+    canDecide: decidable === seen,
     activeDecision,
+    isDecided: decision.isSuccess,
     decisionError: decision.error,
     isOpeningNext: nextLookup.isPending,
     submitDecision: (value: Decision) => decision.mutate(value, { onSuccess: openNext }),
