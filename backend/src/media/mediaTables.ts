@@ -5,7 +5,7 @@ interface MediaItemTable {
   memoryId: string;
   id: string;
   kind: MediaKind;
-  /** Null for a text item. */
+  /** Relative to the media directory. Null for a text item. */
   storagePath: string | null;
   textContent: string | null;
   mimeType: string;
@@ -18,8 +18,18 @@ interface MediaItemTable {
   insertionOrder: Generated<number>;
 }
 
+/**
+ * Files that may be on disk without an item. An upload adds its row before it moves its files and
+ * removes the row with the insertion of its item; a trigger adds one for each deleted item.
+ */
+interface UnreferencedFileTable {
+  storagePath: string;
+  createdAt: Generated<Date>;
+}
+
 export interface MediaTables {
   mediaItems: MediaItemTable;
+  unreferencedFiles: UnreferencedFileTable;
 }
 
 export type MediaItemRow = Selectable<MediaItemTable>;

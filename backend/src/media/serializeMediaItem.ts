@@ -1,13 +1,20 @@
 import type { MediaItem, MemoryStatus } from '@thenabouts/domain';
 
 import type { Dependencies } from '../dependencies';
+import { getThumbnailPath } from './fileNames';
 import type { MediaItemRow } from './mediaTables';
+import { buildMediaUrl } from './mediaUrls';
 
 export function serializeMediaItem(
-  { config }: Dependencies,
+  dependencies: Dependencies,
   { storagePath, insertionOrder, ...fields }: MediaItemRow,
-  _memoryStatus: MemoryStatus,
+  memoryStatus: MemoryStatus,
 ): MediaItem {
-  const url = storagePath && `${config.publicUrl}/media/${storagePath}`;
-  return { ...fields, url, thumbnailUrl: null, uploadState: 'uploaded' };
+  const thumbnailPath = storagePath && getThumbnailPath(storagePath);
+  return {
+    ...fields,
+    url: storagePath && buildMediaUrl(dependencies, storagePath, memoryStatus),
+    thumbnailUrl: thumbnailPath && buildMediaUrl(dependencies, thumbnailPath, memoryStatus),
+    uploadState: 'uploaded',
+  };
 }

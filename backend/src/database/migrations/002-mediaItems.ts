@@ -19,5 +19,20 @@ export async function up(database: Kysely<unknown>): Promise<void> {
       check ((kind = 'text') = (storage_path is null)),
       check ((kind = 'text') = (text_content is not null))
     );
+
+    create table unreferenced_files (
+      storage_path text primary key,
+      created_at timestamptz not null default now()
+    );
+
+    create function record_unreferenced_file() returns trigger language plpgsql as $$
+    begin
+      insert into unreferenced_files values (old.storage_path) on conflict do nothing;
+      return null;
+    end $$;
+
+    create trigger media_items_record_unreferenced_file after delete on media_items
+      for each row when (old.storage_path is not null)
+      execute function record_unreferenced_file();
   `.execute(database);
 }

@@ -1,0 +1,90 @@
+import { findDurationViolation, type FileMediaKind } from '@thenabouts/domain';
+import {
+  EncodedPacketSink,
+  FilePathSource,
+  Input,
+  Logging,
+  LogLevel,
+  MovOutputFormat,
+  MP3,
+  Mp3OutputFormat,
+  MP4,
+  Mp4OutputFormat,
+  QTFF,
+  WAVE,
+  WavOutputFormat,
+  type InputFormat,
+  type InputTrack,
+} from 'mediabunny';
+
+import { HttpError } from '../../http/httpError';
+import { copyTracks } from './copyTracks';
+import { createCorruptFileError, createUnsupportedFileError } from './rejections';
+import { selectTracks, type TrackSelection } from './selectTracks';
+import type { ProcessedFile, ProcessingPaths } from './types';
+
+const MP4_OUTPUT_FORMAT = new Mp4OutputFormat({ fastStart: 'reserve' });
+const OUTPUT_FORMAT_BY_EXTENSION = {
+  m4a: MP4_OUTPUT_FORMAT,
+  mp4: MP4_OUTPUT_FORMAT,
+  mov: new MovOutputFormat({ fastStart: 'reserve' }),
+  mp3: new Mp3OutputFormat(),
+  wav: new WavOutputFormat(),
+};
+
+// mediabunny would print warnings about users' files into the JSON log.
+Logging.level = LogLevel.Silent;
+
+export interface RemuxTask {
+  paths: ProcessingPaths;
+  declaredKind: FileMediaKind;
+}
+
+function selectExtension(inputFormat: InputFormat, { kind, hasPcmAudio }: TrackSelection) {
+  // Players support PCM in WAV and MOV, but not reliably in MP4.
+  if (kind === 'video') return hasPcmAudio ? 'mov' : 'mp4';
+  if (hasPcmAudio) return 'wav';
+  return inputFormat === MP3 ? 'mp3' : 'm4a';
+}
+
+/** The demuxer ends a truncated track early without an error, so read its last indexed packet. */
+async function isTruncated(track: InputTrack): Promise<boolean> {
+  const sink = new EncodedPacketSink(track);
+  const indexedPacket = await sink.getPacket(Infinity, { metadataOnly: true });
+  const storedPacket = await sink.getPacket(Infinity);
+  return indexedPacket?.timestamp !== storedPacket?.timestamp;
+}
+
+/** Validates an audio or video file and rewrites it without metadata. Nothing is re-encoded. */
+export async function remuxFile({ paths, declaredKind }: RemuxTask): Promise<ProcessedFile> {
+  const input = new Input({
+    source: new FilePathSource(paths.inputPath),
+    formats: [MP4, QTFF, WAVE, MP3],
+  });
+  try {
+    if (!(await input.canRead())) throw createUnsupportedFileError();
+    const selection = await selectTracks(input, declaredKind);
+    const { kind, videoTrack, audioTracks } = selection;
+    const tracks = videoTrack ? [videoTrack, ...audioTracks] : audioTracks;
+
+    const startSec = Math.max(0, await input.getFirstTimestamp(tracks));
+    const durationSec = (await input.computeDuration(tracks)) - startSec;
+    const durationViolation = findDurationViolation(kind, durationSec);
+    if (durationViolation) throw new HttpError('too_large', durationViolation);
+    if (durationSec <= 0 || (await Promise.all(tracks.map(isTruncated))).includes(true)) {
+      throw createCorruptFileError(kind);
+    }
+
+    const extension = selectExtension(await input.getFormat(), selection);
+    const format = OUTPUT_FORMAT_BY_EXTENSION[extension];
+    return {
+      extension,
+      sizeBytes: await copyTracks(input, tracks, format, paths.outputPath),
+      durationSec: Math.max(1, Math.round(durationSec)),
+      widthPx: videoTrack && (await videoTrack.getDisplayWidth()),
+      heightPx: videoTrack && (await videoTrack.getDisplayHeight()),
+    };
+  } finally {
+    input.dispose();
+  }
+}
