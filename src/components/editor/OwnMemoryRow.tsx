@@ -1,0 +1,48 @@
+import { StyleSheet, View } from 'react-native';
+
+import { AppText, ListRow, StatusBadge, Thumbnail } from '@/components/common';
+import { spacing } from '@/constants/theme';
+import { useDraftMedia } from '@/hooks/editor/useDraftMedia';
+import { useSyncFailure } from '@/hooks/editor/useDraftState';
+import type { Draft } from '@/models/draft';
+import { getSyncState } from '@/services/drafts/draftStatus';
+import { getDisplayTitle } from '@/services/drafts/ownMemoryList';
+import { joinDetails } from '@/utils/format';
+
+import { SyncBadge } from './SyncStatus';
+
+interface OwnMemoryRowProps {
+  draft: Draft;
+  /** A row that can be pressed also shows the start of the reject reason. */
+  onPress?: () => void;
+}
+
+export function OwnMemoryRow({ draft, onPress }: OwnMemoryRowProps) {
+  const { fields, serverCopy } = draft;
+  const media = useDraftMedia(draft);
+  const syncFailure = useSyncFailure(draft.id);
+
+  return (
+    <ListRow
+      testID={onPress ? 'own-memory-row' : 'memory-summary'}
+      title={getDisplayTitle(draft)}
+      subtitle={joinDetails(fields.year.trim(), fields.spot?.placeLabel)}
+      leading={<Thumbnail media={media} />}
+      onPress={onPress}
+    >
+      <View style={styles.badges}>
+        <StatusBadge status={serverCopy?.status ?? 'draft'} />
+        <SyncBadge syncState={getSyncState(draft, syncFailure)} />
+      </View>
+      {onPress && serverCopy?.rejectReason ? (
+        <AppText variant="detail" color="danger" numberOfLines={3}>
+          {serverCopy.rejectReason}
+        </AppText>
+      ) : null}
+    </ListRow>
+  );
+}
+
+const styles = StyleSheet.create({
+  badges: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.xs, paddingVertical: 2 },
+});

@@ -1,0 +1,112 @@
+import { isLowAccuracy, type Coordinates } from '@thenabouts/domain';
+import { memo, useEffect, useMemo, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { GroupedList, Icon, ListRow, RoundButton } from '@/components/common';
+import { buildPositionOverlays } from '@/components/map/mapOverlays';
+import { MemoryPin } from '@/components/map/MemoryPin';
+import { LOW_ACCURACY_MESSAGE } from '@/constants/messages';
+import { spacing } from '@/constants/theme';
+import { useRuntime } from '@/contexts/RuntimeContext';
+import { useDraftService } from '@/hooks/editor/useDraftState';
+import { useLocationState, useMapState } from '@/hooks/useAppStores';
+import { useNearbyQuery } from '@/hooks/useNearbyQuery';
+import { usePalette } from '@/hooks/usePalette';
+import type { DraftSpot } from '@/models/draft';
+import type { MapMarker, MapViewport } from '@/models/map';
+import { WORLD_VIEWPORT } from '@/services/map/viewport';
+import { selectIsLocationOff } from '@/stores/locationStore';
+import { formatCoordinates } from '@/utils/formatCoordinates';
+
+const STREET_ZOOM = 16;
+
+function frameSpot(center: Coordinates | null | undefined): MapViewport {
+  return center ? { center, zoom: STREET_ZOOM } : WORLD_VIEWPORT;
+}
+
+interface SpotPickerProps {
+  draftId: string;
+  spot: DraftSpot | null;
+}
+
+/** The draggable pin and its place label. Without a position fix there is no pin until a tap. */
+export const SpotPicker = memo(function SpotPicker({ draftId, spot }: SpotPickerProps) {
+  const { services, locationStore } = useRuntime();
+  const draftService = useDraftService();
+  const { colors, colorScheme } = usePalette();
+  const fix = useLocationState((state) => state.fix);
+  const isLocationOff = useLocationState(selectIsLocationOff);
+  const browsedPlace = useMapState((state) => state.browsedPlace);
+  const nearbyCenter = useNearbyQuery().data?.center;
+
+  const [framedCenter, setFramedCenter] = useState<Coordinates | null | undefined>(
+    spot ?? fix ?? browsedPlace ?? nearbyCenter,
+  );
+  if (!spot && fix && framedCenter !== fix) setFramedCenter(fix);
+  const viewport = useMemo(() => frameSpot(framedCenter), [framedCenter]);
+
+  useEffect(() => {
+    if (!spot && fix) draftService.moveSpot(draftId, fix);
+  }, [draftService, draftId, spot, fix]);
+
+  function movePin(coordinates: Coordinates) {
+    services.haptics.playFeedback('selection');
+    draftService.moveSpot(draftId, coordinates);
+  }
+
+  function movePinToUser() {
+    if (!fix) return void locationStore.getState().enableLocation();
+    movePin(fix);
+    setFramedCenter({ ...fix });
+  }
+
+  const pin: MapMarker | null = spot && {
+    id: 'spot',
+    coordinates: spot,
+    anchor: 'bottom',
+    element: <MemoryPin icon="move" isSelected />,
+    accessibilityLabel: 'Pin of this memory',
+    onDragEnd: movePin,
+  };
+  const accuracyNote = fix && isLowAccuracy(fix.accuracyM) ? `${LOW_ACCURACY_MESSAGE}. ` : '';
+
+  return (
+    <GroupedList
+      title="Where it happened"
+      footnote={
+        spot ? `${accuracyNote}Tap the map, or hold and drag the pin, to move it.` : undefined
+      }
+    >
+      <View style={styles.map} testID="spot-map">
+        <services.MapView
+          colorScheme={colorScheme}
+          viewport={viewport}
+          markers={pin ? [pin] : []}
+          overlays={buildPositionOverlays(fix, colors)}
+          onPress={movePin}
+        />
+        {(fix !== null || isLocationOff) && (
+          <RoundButton
+            variant="floating"
+            icon="locate"
+            iconColor={fix ? 'position' : 'textSecondary'}
+            label={fix ? 'Move the pin to my position' : 'Enable location'}
+            onPress={movePinToUser}
+            style={styles.locateButton}
+          />
+        )}
+      </View>
+      <ListRow
+        testID="spot-label"
+        leading={<Icon name={spot ? 'location' : 'location-outline'} color="accentText" />}
+        title={spot ? (spot.placeLabel ?? 'Pinned spot') : 'No pin yet'}
+        subtitle={spot ? formatCoordinates(spot) : 'Zoom in and tap the map to place it.'}
+      />
+    </GroupedList>
+  );
+});
+
+const styles = StyleSheet.create({
+  map: { height: 260 },
+  locateButton: { position: 'absolute', top: spacing.sm, end: spacing.sm },
+});
