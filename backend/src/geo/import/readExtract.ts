@@ -29,9 +29,8 @@ interface PlaceOutline {
   refs: number[];
 }
 
-interface Multipolygon {
-  tags: OsmTags;
-  outline?: PlaceOutline;
+interface Multipolygon extends PlaceOutline {
+  isStreet: boolean;
 }
 
 async function visitElements<Type extends OsmElement['type']>(
@@ -52,19 +51,14 @@ function sampleRefs(refs: number[]): number[] {
   return distinctRefs.filter((_, index) => index % step === 0);
 }
 
-function createStreet(refs: number[], tags: OsmTags, place?: PlaceDescription): StreetWay {
-  const name = place?.name ?? null;
-  return { refs, name, isWalkable: isWalkable(tags), isUnderground: isUnderground(tags) };
-}
-
 /** The squares, parks and buildings that are mapped as relations, by the id of each member way. */
 async function readMultipolygons(source: OsmSource): Promise<Map<number, Multipolygon[]>> {
   const multipolygonsByWayId = new Map<number, Multipolygon[]>();
   await visitElements(source, 'relation', ({ tags, members }) => {
     if (tags?.type !== 'multipolygon') return;
     const place = describePlace(tags);
-    if (!place && !isStreet(tags)) return;
-    const multipolygon = { tags, outline: place && { place, refs: [] } };
+    if (!place) return;
+    const multipolygon = { place, refs: [], isStreet: isStreet(tags) };
     for (const { type, ref } of members) {
       if (type === 'way') appendToGroup(multipolygonsByWayId, ref, multipolygon);
     }
@@ -79,15 +73,30 @@ async function readWays(source: OsmSource) {
   const lines: PlaceOutline[] = [];
   await visitElements(source, 'way', ({ id, refs, tags = {} }) => {
     const place = describePlace(tags);
-    if (isStreet(tags)) streets.push(createStreet(refs, tags, place));
+    if (isStreet(tags)) {
+      const name = place?.name ?? null;
+      streets.push({
+        refs,
+        name,
+        isWalkable: isWalkable(tags),
+        isUnderground: isUnderground(tags),
+      });
+    }
     if (place && refs[0] === refs.at(-1)) areas.add({ place, refs: sampleRefs(refs) });
     else if (place) lines.push({ place, refs });
 
-    for (const { tags: areaTags, outline } of multipolygonsByWayId.get(id) ?? []) {
-      if (isStreet(areaTags)) streets.push(createStreet(refs, areaTags, outline?.place));
-      if (!outline) continue;
-      outline.refs.push(...sampleRefs(refs));
-      areas.add(outline);
+    for (const multipolygon of multipolygonsByWayId.get(id) ?? []) {
+      multipolygon.refs.push(...sampleRefs(refs));
+      areas.add(multipolygon);
+      // The outline names the square. Only a way's own tags make it walkable.
+      if (multipolygon.isStreet) {
+        streets.push({
+          refs,
+          name: multipolygon.place.name,
+          isWalkable: false,
+          isUnderground: false,
+        });
+      }
     }
   });
   return { streets, areas: [...areas], lines };

@@ -34,7 +34,7 @@ async function selectBestPlaces(
         when search_text like ${`${joinedPattern}%`} then ${2 * patterns.length + 1}
         else ${sql.join(wordScores, sql` + `)}
       end desc,
-      rank, is_alias, octet_length(words), label, lat, lng
+      is_alias, rank, octet_length(words), label, lat, lng
     limit ${MAX_CANDIDATE_ROW_COUNT}
   `.execute(database);
   const distinctPlaces = new Map(rows.map((place) => [JSON.stringify(place), place]));
