@@ -49,7 +49,6 @@ async function renderMap(props = {}) {
 }
 
 beforeEach(() => {
-  jest.spyOn(jest.requireActual('react-native'), 'findNodeHandle', 'get').mockReturnValue(() => 1);
   storage.clearAll();
   stubReplies(LIGHT_STYLE_REPLY);
 });

@@ -31,6 +31,9 @@ jest.mock('expo-audio', () => jest.requireActual('./playerMocks').expoAudioMock)
 jest.mock('expo-video', () => jest.requireActual('./playerMocks').expoVideoMock);
 jest.mock('expo-crypto', () => ({ randomUUID: jest.requireActual('node:crypto').randomUUID }));
 
+// The test renderer assigns no native view tags.
+jest.spyOn(jest.requireActual('react-native'), 'findNodeHandle', 'get').mockReturnValue(() => 1);
+
 setUpTests();
 
 // Reanimated schedules its initialization on a real timer.
