@@ -2,20 +2,12 @@ import type { Memory, MemoryStatus } from '@thenabouts/domain';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
 
-import {
-  AppText,
-  ErrorView,
-  GroupedList,
-  LoadingView,
-  ScreenContent,
-  StatusBadge,
-} from '@/components/common';
+import { AppText, ScreenContent, StatusBadge } from '@/components/common';
 import { ContentPanel } from '@/components/content/ContentPanel';
-import { HistoryTimeline } from '@/components/content/HistoryTimeline';
+import { HistoryCard } from '@/components/content/HistoryCard';
 import { spacing } from '@/constants/theme';
 import { useReportedQueue } from '@/hooks/moderation/useModerationQueue';
 import { useReviewSession } from '@/hooks/moderation/useReviewSession';
-import { useHistoryQuery } from '@/hooks/useMemoryQuery';
 import { formatCount, joinDetails } from '@/utils/format';
 
 import { ChangeList } from './ChangeList';
@@ -26,21 +18,6 @@ import { SpotCard } from './SpotCard';
 
 const PANEL_HEIGHT_FRACTION = 0.62;
 const MIN_PANEL_HEIGHT = 440;
-
-function HistoryCard({ memory }: { memory: Memory }) {
-  const { data: entries, error, refetch } = useHistoryQuery(memory.id);
-  return (
-    <GroupedList title="History" isPadded>
-      {entries ? (
-        <HistoryTimeline entries={entries} createdAt={memory.createdAt} audience="moderator" />
-      ) : error ? (
-        <ErrorView isCompact title="The history didn’t load" error={error} onRetry={refetch} />
-      ) : (
-        <LoadingView isCompact />
-      )}
-    </GroupedList>
-  );
-}
 
 interface ReviewDetailsProps {
   latest: Memory;
@@ -88,7 +65,7 @@ export function ReviewDetails({ latest, listedStatus }: ReviewDetailsProps) {
           </View>
         </View>
         <SpotCard memory={memory} />
-        <HistoryCard memory={memory} />
+        <HistoryCard memory={memory} audience="moderator" />
       </ScreenContent>
       <DecisionBar session={session} hasReports={reports !== undefined} />
     </>
