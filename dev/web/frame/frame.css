@@ -59,7 +59,6 @@ body > div:not([id], [class]) {
   position: absolute;
   width: 100%;
   height: 100%;
-  background: linear-gradient(#7fb0dd, #e9e6dc 50%, #a39b8f 50%);
 }
 
 .system-layer {

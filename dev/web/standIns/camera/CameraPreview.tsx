@@ -4,9 +4,9 @@ import type { CameraPreviewProps } from '@/models/camera';
 
 import { countSubscription } from '../../simulator/activityStore';
 import { watchSetting } from '../../simulator/settingsStore';
+import { startRendering } from './startRendering';
 
-export const VERTICAL_FIELD_OF_VIEW_DEG = 64;
-
+/** A drawing of the sample town, from the simulated position and attitude. */
 export function CameraPreview({ onError }: CameraPreviewProps) {
   const reportError = useEffectEvent(onError);
   useEffect(() => countSubscription('camera'), []);
@@ -17,5 +17,5 @@ export function CameraPreview({ onError }: CameraPreviewProps) {
       }),
     [],
   );
-  return <canvas className="camera-preview" data-testid="camera-preview" />;
+  return <canvas ref={startRendering} className="camera-preview" data-testid="camera-preview" />;
 }
