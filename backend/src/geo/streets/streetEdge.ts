@@ -28,6 +28,12 @@ type StoredEdge = [
 /** OpenStreetMap's precision. */
 export const UNITS_PER_DEGREE = 1e7;
 
+export function roundPosition([lng, lat]: LngLat): LngLat {
+  const roundDegrees = (degrees: number) =>
+    Math.round(degrees * UNITS_PER_DEGREE) / UNITS_PER_DEGREE;
+  return [roundDegrees(lng), roundDegrees(lat)];
+}
+
 function encodePath(path: readonly LngLat[]): number[] {
   const deltas: number[] = [];
   let previousLng = 0;

@@ -11,6 +11,7 @@ import {
 import { findMinimum } from '../collections';
 import { findShortestPath } from './shortestPath';
 import { getSnapCost, listSnapCandidates, type StreetPoint } from './snapToStreet';
+import { roundPosition } from './streetEdge';
 import type { StreetGraph } from './streetGraph';
 
 /** An endpoint farther than this from a walkable street is outside the imported area. */
@@ -57,7 +58,11 @@ export async function findWalkingRoute(
   const maxLengthM = computeDistanceM(from, to) + MAX_DETOUR_M;
   const path = endpoints && (await findShortestPath(graph, ...endpoints, maxLengthM));
   if (!path) return null;
-  const coordinates = removeRepeatedVertices([toLngLat(from), ...path, toLngLat(to)]);
+  const coordinates = removeRepeatedVertices([
+    toLngLat(from),
+    ...path.map(roundPosition),
+    toLngLat(to),
+  ]);
   // A GeoJSON line needs two positions, also when both endpoints are one point on a street.
   if (coordinates.length === 1) coordinates.push(toLngLat(to));
   const distanceM = Math.round(computePathLengthM(coordinates));
