@@ -7,6 +7,7 @@ import { MemoryPin } from '@/components/map/MemoryPin';
 import { spacing } from '@/constants/theme';
 import { useRuntime } from '@/contexts/RuntimeContext';
 import { usePalette } from '@/hooks/usePalette';
+import { formatCoordinates } from '@/utils/formatCoordinates';
 
 const STREET_ZOOM = 16.5;
 
@@ -38,7 +39,7 @@ export function SpotCard({ memory }: { memory: Memory }) {
       <View style={styles.caption}>
         <AppText variant="bodyStrong">{placeLabel ?? 'No place name'}</AppText>
         <AppText variant="detail" color="textSecondary" selectable>
-          {`${lat.toFixed(5)}, ${lng.toFixed(5)}`}
+          {formatCoordinates(memory)}
         </AppText>
       </View>
     </GroupedList>

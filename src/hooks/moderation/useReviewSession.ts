@@ -1,7 +1,7 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
 import type { Memory, MemoryStatus } from '@thenabouts/domain';
-import { useEffect, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 
 import { findConflict, selectNextMemory } from '@/services/moderation/reviewFlow';
 
@@ -52,6 +52,19 @@ export function useReviewSession(latest: Memory, listedStatus: MemoryStatus = la
     });
   }
 
+  // A second tap can arrive before the render that shows the button as busy.
+  const isSubmitting = useRef(false);
+  function submitDecision(value: Decision) {
+    if (isSubmitting.current) return;
+    isSubmitting.current = true;
+    decision.mutate(value, {
+      onSuccess: openNext,
+      onError: () => {
+        isSubmitting.current = false;
+      },
+    });
+  }
+
   const activeDecision = decision.isPending || decision.isSuccess ? decision.variables.kind : null;
   // The moderator's own decision changes `latest` too, which is no conflict.
   const conflict = activeDecision ? null : findConflict(seen, latest);
@@ -67,7 +80,7 @@ export function useReviewSession(latest: Memory, listedStatus: MemoryStatus = la
     isDecided: decision.isSuccess,
     decisionError: decision.error,
     isOpeningNext: nextLookup.isPending,
-    submitDecision: (value: Decision) => decision.mutate(value, { onSuccess: openNext }),
+    submitDecision,
     clearDecisionError: () => {
       if (decision.isError) decision.reset();
     },
