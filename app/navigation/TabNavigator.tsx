@@ -6,6 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Icon } from '@/components/common';
 import { textVariants } from '@/constants/theme';
+import { useInterruptedPickRecovery } from '@/hooks/editor/useInterruptedPickRecovery';
 import { useSessionState } from '@/hooks/useAppStores';
 import { usePalette } from '@/hooks/usePalette';
 import { useReviewCount } from '@/hooks/useReviewCount';
@@ -55,6 +56,7 @@ export function TabNavigator() {
   const isModerator = useSessionState((state) => state.profile?.isModerator);
   const reviewCount = useReviewCount();
   useSessionEffects();
+  useInterruptedPickRecovery();
 
   return (
     <Tabs.Navigator

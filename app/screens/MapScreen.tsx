@@ -1,3 +1,4 @@
+import { useNavigationState } from '@react-navigation/native';
 import { computeDistanceM, getDistanceBand } from '@thenabouts/domain';
 import { useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -37,7 +38,9 @@ export function MapScreen() {
   const isRouteShown =
     isRouteRequested && distanceM !== null && getDistanceBand(distanceM) !== 'camera';
   const walkingRoute = useWalkingRoute(isRouteShown ? selectedMemory : null, fix);
-  useHeadingWarmUp(distanceM);
+  // The tab stays current while camera mode covers it, so the warmed filter carries over.
+  const isCurrentTab = useNavigationState(({ routes, index }) => routes[index]?.name === 'Map');
+  useHeadingWarmUp(isCurrentTab ? distanceM : null);
 
   const [screenHeight, setScreenHeight] = useState(0);
   const [topInset, setTopInset] = useState(safeArea.top);
@@ -86,7 +89,7 @@ export function MapScreen() {
           iconColor="info"
           label="Show my position"
           onPress={browseUserArea}
-          style={[styles.locateButton, { bottom: insets.bottom + spacing.xxl }]}
+          style={[styles.locateButton, { bottom: insets.bottom + spacing.md }]}
         />
       )}
       <NearbySheet
@@ -99,6 +102,7 @@ export function MapScreen() {
           memory={selectedMemory}
           group={selectedGroup}
           distanceM={distanceM}
+          isRouteShown={isRouteShown}
           onSettle={setFooterTopY}
         />
       )}
@@ -116,5 +120,5 @@ const styles = StyleSheet.create({
     gap: spacing.sm,
     pointerEvents: 'box-none',
   },
-  locateButton: { position: 'absolute', right: spacing.md },
+  locateButton: { position: 'absolute', right: spacing.sm + spacing.xs },
 });

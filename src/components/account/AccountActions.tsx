@@ -37,7 +37,7 @@ export function AccountActions({ profile }: { profile: Profile }) {
         confirmLabel="Delete everything"
         isBusy={deletion.isPending}
         errorMessage={deletion.error && getErrorMessage(deletion.error)}
-        onConfirm={() => deletion.mutate()}
+        onConfirm={() => deletion.mutate(profile.id)}
         onCancel={() => setIsConfirming(false)}
       />
     </>

@@ -27,7 +27,7 @@ export function DisplayNameForm({ profile }: { profile: Profile }) {
     <GroupedList isPadded>
       <TextField
         label="Display name"
-        hint="Shown with the memories that you submit from now on."
+        hint="Shown with the memories you submit next."
         autoComplete="name"
         enterKeyHint="done"
         lengthLimit={TEXT_LIMITS.displayName.max}

@@ -21,8 +21,8 @@ export function MapNotices() {
     <>
       {isLocationOff && (
         <BlurPanel testID="location-banner" style={styles.banner}>
-          <AppText variant="detail" style={styles.bannerText}>
-            Memories open where they happened, so Thenabouts needs your position.
+          <AppText variant="detail" isCentered>
+            Your position is needed to reveal a memory.
           </AppText>
           <PillButton
             isCompact
@@ -44,7 +44,6 @@ export function MapNotices() {
 
 const styles = StyleSheet.create({
   banner: { gap: spacing.sm, padding: spacing.sm + spacing.xs },
-  bannerText: { paddingHorizontal: spacing.xs },
   pills: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -26,6 +26,7 @@ const BAND_BUTTONS: Record<DistanceBand, { label: string; icon: IconName }> = {
   walk: { label: 'Walk there', icon: 'walk' },
   drive: { label: 'Drive there', icon: 'map' },
 };
+const ROUTE_SHOWN_BUTTON = { label: 'Show whole route', variant: 'secondary' } as const;
 const NO_POSITION_BUTTON = {
   label: 'Needs your location',
   icon: 'navigate',
@@ -37,12 +38,20 @@ interface MemoryFooterProps {
   group: PinGroup;
   /** From the current fix; null without one. */
   distanceM: number | null;
+  /** The footer shrinks to leave the map to the route. */
+  isRouteShown: boolean;
   /** The footer came to rest with its top edge at `topY`. */
   onSettle: (topY: number) => void;
 }
 
 /** The selected memory, with the one action that its distance band allows. */
-export function MemoryFooter({ memory, group, distanceM, onSettle }: MemoryFooterProps) {
+export function MemoryFooter({
+  memory,
+  group,
+  distanceM,
+  isRouteShown,
+  onSettle,
+}: MemoryFooterProps) {
   const navigation = useNavigation();
   const selectMemory = useMapState((state) => state.selectMemory);
   const isModerator = useSessionState((state) => state.profile?.isModerator);
@@ -60,7 +69,7 @@ export function MemoryFooter({ memory, group, distanceM, onSettle }: MemoryFoote
       <BottomSheetView testID="memory-footer" style={styles.footer}>
         <View style={styles.header}>
           <View style={styles.summary}>
-            <AppText role="heading" variant="subheading" numberOfLines={3}>
+            <AppText role="heading" variant="subheading" numberOfLines={isRouteShown ? 1 : 3}>
               {memory.title}
             </AppText>
             <View style={styles.details}>
@@ -82,7 +91,7 @@ export function MemoryFooter({ memory, group, distanceM, onSettle }: MemoryFoote
           </View>
           <RoundButton icon="close" label="Close" onPress={closeFooter} />
         </View>
-        {group.length > 1 && (
+        {group.length > 1 && !isRouteShown && (
           <SpotPager group={group} selectedId={memory.id} onSelect={selectMemory} />
         )}
         <View style={styles.actions}>
@@ -90,6 +99,7 @@ export function MemoryFooter({ memory, group, distanceM, onSettle }: MemoryFoote
             testID="footer-action"
             style={styles.action}
             {...(band ? { ...BAND_BUTTONS[band], onPress: actions[band] } : NO_POSITION_BUTTON)}
+            {...(isRouteShown && band === 'walk' && ROUTE_SHOWN_BUTTON)}
           />
           {isModerator && (
             <RoundButton

@@ -1,7 +1,6 @@
 import { BottomSheetScrollView, type default as BottomSheet } from '@gorhom/bottom-sheet';
 import { useEffect, useRef, useState } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { RoundButton } from '@/components/common';
 import { SHEET_SNAP_FRACTIONS, spacing } from '@/constants/theme';
@@ -28,7 +27,6 @@ interface NearbySheetProps {
 
 export function NearbySheet({ isHidden, hasMessage, onSettle }: NearbySheetProps) {
   const sheet = useRef<BottomSheet>(null);
-  const insets = useSafeAreaInsets();
   const { mapStore } = useRuntime();
   const { addMemory } = useMemoryNavigation();
   const [searchText, setSearchText] = useState('');
@@ -48,10 +46,9 @@ export function NearbySheet({ isHidden, hasMessage, onSettle }: NearbySheetProps
         ref={sheet}
         index={isSearching ? SNAP_INDEX.high : restingIndex}
         snapPoints={SNAP_POINTS}
-        topInset={insets.top}
         enableDynamicSizing={false}
         animateOnMount={false}
-        onChange={(_index, position) => onSettle(position + insets.top)}
+        onChange={(_index, topY) => onSettle(topY)}
       >
         <View style={styles.header}>
           <SearchField

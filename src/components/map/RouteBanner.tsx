@@ -1,6 +1,7 @@
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
 import { AppText, BlurPanel, HudScope, Icon, RoundButton } from '@/components/common';
+import { STREET_DATA_CREDIT } from '@/constants/messages';
 import { spacing, themes } from '@/constants/theme';
 import type { WalkingRoute } from '@/hooks/map/useWalkingRoute';
 import { useMapState } from '@/hooks/useAppStores';
@@ -19,14 +20,17 @@ export function RouteBanner({ status, route }: WalkingRoute) {
         )}
         <View style={styles.text}>
           {route ? (
-            <>
+            <View style={styles.figures}>
               <AppText variant="heading">{formatTravelTime(route.durationS)}</AppText>
-              <AppText variant="detail" color="textSecondary">
-                {`${formatDistance(route.distanceM)} ${status === 'ready' ? 'on foot' : 'in a straight line'}`}
-              </AppText>
-            </>
+              <AppText color="textSecondary">{formatDistance(route.distanceM)}</AppText>
+            </View>
           ) : (
             <AppText variant="bodyStrong">Finding the way…</AppText>
+          )}
+          {status === 'ready' && (
+            <AppText variant="caption" color="textSecondary">
+              {STREET_DATA_CREDIT}
+            </AppText>
           )}
           {status === 'unavailable' && (
             <AppText role="alert" variant="detailStrong" color="warning">
@@ -45,9 +49,15 @@ const styles = StyleSheet.create({
     minHeight: 72,
     flexDirection: 'row',
     alignItems: 'center',
-    gap: spacing.sm + spacing.xs,
-    paddingHorizontal: spacing.md,
+    gap: spacing.sm,
+    paddingHorizontal: spacing.sm + spacing.xs,
     paddingVertical: spacing.sm,
   },
   text: { flex: 1 },
+  figures: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    columnGap: spacing.sm,
+  },
 });

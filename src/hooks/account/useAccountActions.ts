@@ -3,10 +3,12 @@ import { useMutation } from '@tanstack/react-query';
 import { useRuntime } from '@/contexts/RuntimeContext';
 import { queryKeys } from '@/services/api/queryKeys';
 
+import { useDraftService } from '../editor/useDraftState';
 import { useToast } from '../useToast';
 
 export function useAccountActions() {
   const { api, queryClient, sessionStore } = useRuntime();
+  const draftService = useDraftService();
   const showToast = useToast();
   const endSession = () => sessionStore.getState().endSession('signedOut');
 
@@ -14,9 +16,10 @@ export function useAccountActions() {
     /** The phone forgets the token at once, also when the server cannot be told to revoke it. */
     signOut: () => void Promise.allSettled([api.signOut(), endSession()]),
     deletion: useMutation({
-      mutationFn: async () => {
+      mutationFn: async (profileId: string) => {
         await api.deleteProfile();
         await endSession();
+        draftService.removeProfileDrafts(profileId);
         void queryClient.invalidateQueries({ queryKey: queryKeys.nearby });
         showToast('Your account has been deleted', 'success');
       },

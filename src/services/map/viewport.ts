@@ -10,7 +10,7 @@ import type { MapViewport } from '@/models/map';
 
 const MIN_AREA_RADIUS_M = 150;
 const PREFERRED_AREA_RADIUS_M = 250;
-const SELECTION_MARGIN_M = 50;
+const SELECTION_MARGIN_M = 90;
 
 export const WORLD_VIEWPORT: MapViewport = { center: { lat: 30, lng: 0 }, zoom: 1 };
 
