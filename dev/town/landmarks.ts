@@ -28,7 +28,7 @@ export const LANDMARKS = [
   createLandmark('school', 'Northgate School', 'Northgate', [62, 196], 14),
   createLandmark('ferryHouse', 'Ferry House', 'Ferry Quay', [190, -219], 10),
   createLandmark('bandstand', 'Bandstand', 'Long Walk', [244, 336], 6),
-  createLandmark('chapel', 'Overwater Chapel', 'Chapel Road', [-99, -595], 18),
+  createLandmark('chapel', 'Overwater Chapel', 'Chapel Road', [-101, -615], 18),
   createLandmark('tramDepot', 'Tram Depot', 'Depot Road', [-455, 590], 11),
   createLandmark('mill', 'Alder Mill', 'Mill Lane', [1500, -70], 15),
   createLandmark('inn', 'The Plough Inn', 'The Street', [2835, 795], 9),

@@ -1,7 +1,7 @@
 import { toCoordinates, type Coordinates } from '@thenabouts/domain';
 
 import { appendToGroup } from '../collections';
-import type { OsmElement, OsmSource, OsmTags } from '../osm/elements';
+import type { OsmElement, OsmSource } from '../osm/elements';
 import { describePlace, type PlaceDescription } from '../osm/placeTags';
 import { isStreet, isUnderground, isWalkable } from '../osm/streetTags';
 import { NodeIndex } from './nodeIndex';
