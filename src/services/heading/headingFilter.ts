@@ -1,25 +1,18 @@
-import { toDegrees } from '@thenabouts/domain';
-
-import type { MotionSample, Quaternion, Vector3 } from '@/models/motion';
+import type { MotionSample } from '@/models/motion';
 import type { CameraPose } from '@/models/pose';
 
 import { createAttitudeStabilizer } from './attitudeStabilizer';
 import { computeCameraPose } from './cameraPose';
+import { computeFieldDeviationUt } from './fieldDeviation';
 import type { GeomagneticField } from './geomagneticField';
-import {
-  computeRotationBetween,
-  computeVectorLength,
-  createAxisAngleQuaternion,
-  multiplyQuaternions,
-  offsetAzimuth,
-  rotateVector,
-} from './quaternion';
-import { createYawCorrector } from './yawCorrector';
+import { offsetAzimuth, rotateVector } from './quaternion';
+import { createReliabilityMonitor } from './reliabilityMonitor';
+import { createYawCorrector, type CompleteMotionSample } from './yawCorrector';
 
-const MAX_SAMPLE_GAP_S = 0.15;
-const DEVIATION_MEAN_TIME_CONSTANT_S = 20;
-const UNRELIABLE_DEVIATION_UT = 19;
-const RELIABLE_DEVIATION_UT = 17;
+/** The gyroscope is integrated at 25 Hz or more, with a margin for irregular delivery. */
+const MAX_INTEGRATION_INTERVAL_S = 0.06;
+/** The correction outlasts dropped frames, as when the camera starts, but no longer gap. */
+const MAX_HOLD_DURATION_S = 1;
 
 export interface HeadingEstimate {
   /** Refers to true north. */
@@ -27,51 +20,41 @@ export interface HeadingEstimate {
   isCompassUnreliable: boolean;
 }
 
-function computeSystemYawDeg(
-  from: Quaternion,
-  to: Quaternion,
-  rate: Vector3,
-  intervalS: number,
-): number {
-  const step = createAxisAngleQuaternion(rate, computeVectorLength(rate) * intervalS);
-  return -toDegrees(computeRotationBetween(multiplyQuaternions(from, step), to).z);
+function isCompleteSample(sample: MotionSample): sample is CompleteMotionSample {
+  return sample.rotationRateRadPerS !== null && sample.magneticFieldUt !== null;
 }
 
+/**
+ * Keeps the operating system's tilt and corrects its azimuth for magnetic disturbance. Without a
+ * usable gyroscope or magnetometer it gives the operating system's attitude.
+ */
 export function createHeadingFilter(field: GeomagneticField) {
   const stabilizeAttitude = createAttitudeStabilizer();
-  let updateCorrection: ReturnType<typeof createYawCorrector> | null = null;
+  const reliabilityMonitor = createReliabilityMonitor();
+  let corrector: ReturnType<typeof createYawCorrector> | null = null;
+  let correctedAtS = -Infinity;
   let previous: MotionSample | null = null;
-  let meanDeviationUt = 0;
-  let isCompassUnreliable = false;
 
   return function estimateHeading(sample: MotionSample): HeadingEstimate {
-    const intervalS = previous ? sample.timestampS - previous.timestampS : Infinity;
-    let correctionDeg = 0;
-    if (sample.magneticFieldUt && sample.rotationRateRadPerS) {
-      const { x, y, z } = rotateVector(sample.attitude, sample.magneticFieldUt);
-      const observation = {
-        correctionDeg: -toDegrees(Math.atan2(x, y)),
-        deviationUt: Math.hypot(Math.hypot(x, y) - field.horizontalUt, z - field.upwardUt),
-      };
-      if (previous && updateCorrection && intervalS <= MAX_SAMPLE_GAP_S) {
-        const systemYawDeg = computeSystemYawDeg(
-          previous.attitude,
-          sample.attitude,
-          sample.rotationRateRadPerS,
-          intervalS,
-        );
-        correctionDeg = updateCorrection(intervalS, systemYawDeg, observation);
-        meanDeviationUt +=
-          ((observation.deviationUt - meanDeviationUt) * intervalS) /
-          DEVIATION_MEAN_TIME_CONSTANT_S;
-        isCompassUnreliable =
-          meanDeviationUt > (isCompassUnreliable ? RELIABLE_DEVIATION_UT : UNRELIABLE_DEVIATION_UT);
-      } else {
-        updateCorrection = createYawCorrector(observation);
-      }
+    const intervalS = sample.timestampS - (previous?.timestampS ?? -Infinity);
+    if (sample.timestampS - correctedAtS > MAX_HOLD_DURATION_S) corrector = null;
+    if (previous && isCompleteSample(sample) && intervalS <= MAX_INTEGRATION_INTERVAL_S) {
+      corrector ??= createYawCorrector(field, sample);
+      corrector.addSample(previous, sample);
+      correctedAtS = sample.timestampS;
     }
     previous = sample;
-    const attitude = offsetAzimuth(sample.attitude, correctionDeg + field.declinationDeg);
-    return { pose: computeCameraPose(stabilizeAttitude(attitude, intervalS)), isCompassUnreliable };
+
+    if (sample.magneticFieldUt) {
+      const fieldUt = rotateVector(sample.attitude, sample.magneticFieldUt);
+      reliabilityMonitor.addDeviation(computeFieldDeviationUt(fieldUt, field), intervalS);
+    }
+
+    const offsetDeg = (corrector?.getCorrectionDeg() ?? 0) + field.declinationDeg;
+    const attitude = stabilizeAttitude(offsetAzimuth(sample.attitude, offsetDeg), intervalS);
+    return {
+      pose: computeCameraPose(attitude),
+      isCompassUnreliable: reliabilityMonitor.isUnreliable(),
+    };
   };
 }
