@@ -1,11 +1,12 @@
 // Drives the production entry point through each screen, for faults that only a phone build has.
 import { expect, jest, test } from '@jest/globals';
-import { act, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { toRadians } from '@thenabouts/domain';
+import { launchImageLibraryAsync } from 'expo-image-picker';
 import { DeviceMotion } from 'expo-sensors';
 import { Platform } from 'react-native';
 
-import { advanceTime, listNativeViews } from './support/helpers';
+import { advanceTime, listNativeViews, writeCacheFile } from './support/helpers';
 import { sendRequest } from './support/httpStub';
 import {
   API_URL,
@@ -16,6 +17,8 @@ import {
   settleScreen,
 } from './support/launchApp';
 
+jest.mock('expo-image-picker');
+
 const HISTORY = [
   { fromStatus: 'draft', toStatus: 'pending', reason: null, createdAt: MEMORY.createdAt },
 ];
@@ -25,6 +28,13 @@ const addMotionListener = jest.spyOn(DeviceMotion, 'addListener');
 const pressButton = (name) => pressElement(screen.getByRole('button', { name }));
 const pressTestId = (testId) => pressElement(screen.getByTestId(testId));
 const countCameraViews = () => listNativeViews(/ExpoCamera/).length;
+
+function buildMemoryReplies(memory) {
+  return {
+    [`GET /memories/${memory.id}`]: memory,
+    [`GET /memories/${memory.id}/history`]: HISTORY,
+  };
+}
 
 async function openCamera() {
   await pressElement(screen.getByLabelText(MEMORY.title));
@@ -100,8 +110,7 @@ test('a moderator opens a submission, plays each item and starts a rejection', a
     replies: {
       'GET /moderation/pending': [pendingMemory],
       'GET /moderation/reported': [],
-      [`GET /memories/${MEMORY.id}`]: pendingMemory,
-      [`GET /memories/${MEMORY.id}/history`]: HISTORY,
+      ...buildMemoryReplies(pendingMemory),
     },
   });
   await pressTestId('tab-ReviewQueue');
@@ -109,4 +118,45 @@ test('a moderator opens a submission, plays each item and starts a rejection', a
   await expectEveryContentPage();
   await pressButton('Reject');
   expect(screen.getByTestId('reason-sheet')).toBeOnTheScreen();
+});
+
+test('a contributor adds a video, a recording and a text, and previews the draft', async () => {
+  const { uri } = writeCacheFile('clip.mp4', 700);
+  writeCacheFile('recording.m4a', 400);
+  launchImageLibraryAsync.mockResolvedValue({ assets: [{ uri, type: 'video', duration: 9000 }] });
+  await launchApp({ profile: MODERATOR, replies: { 'GET /me/memories': [] } });
+  await pressTestId('tab-MyMemories');
+  await pressButton('Add a memory');
+  expect(listNativeViews(/MLRNPointAnnotation/).at(-1).props.draggable).toBe(true);
+
+  fireEvent.changeText(screen.getByLabelText('Title'), 'The fountain in winter');
+  await pressButton('Add photo or video from library');
+  await pressButton('Record audio');
+  await pressButton('Stop and keep');
+  await pressButton('Add text');
+  expect(screen.getAllByTestId('media-item')).toHaveLength(3);
+  await pressButton('Preview');
+  expect(screen.getByTestId('content-video')).toBeOnTheScreen();
+});
+
+test('a contributor opens a rejected memory, its history and its editor', async () => {
+  const rejectedMemory = {
+    ...MEMORY,
+    status: 'rejected',
+    rejectReason: 'Wrong spot',
+    body: '',
+    placeLabel: null,
+    eraYear: null,
+  };
+  await launchApp({
+    profile: MODERATOR,
+    replies: { 'GET /me/memories': [rejectedMemory], ...buildMemoryReplies(rejectedMemory) },
+  });
+  await pressTestId('tab-Account');
+  expect(screen.getByDisplayValue(MODERATOR.displayName)).toBeOnTheScreen();
+  await pressTestId('tab-MyMemories');
+  await pressTestId('own-memory-row');
+  expect(screen.getByTestId('history-timeline')).toBeOnTheScreen();
+  await pressButton(/^Edit/);
+  expect(screen.getAllByTestId('media-item')).toHaveLength(4);
 });

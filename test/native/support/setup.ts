@@ -18,6 +18,7 @@ const INERT_MAPLIBRE_MODULES = [
 for (const name of INERT_MAPLIBRE_MODULES) NativeModules[`MLRN${name}Module`] = {};
 NativeModules.MLRNCameraModule = { setStop: jest.fn() };
 NativeModules.MLRNLogModule = { onLog: () => ({ remove: jest.fn() }), setLogLevel: jest.fn() };
+globalThis.expo.modules.ExpoLightSensor = {};
 
 jest.mock('react-native-nitro-modules', () => ({}));
 jest.mock('@react-native-community/netinfo', () =>
