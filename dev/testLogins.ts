@@ -16,7 +16,7 @@ export const TEST_LOGINS: Record<TestLoginRole, TestLogin> = {
   },
   secondContributor: {
     email: 'second-contributor@example.org',
-    displayName: 'Second contributor',
+    displayName: 'Sample resident',
     isModerator: false,
   },
   moderator: {

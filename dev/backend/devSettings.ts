@@ -10,52 +10,34 @@ import {
   getDatabaseUrl,
   resolveConnectionConfig,
 } from '../../backend/src/database/connectionConfig';
-import { LOG_LEVELS } from '../../backend/src/dependencies';
 import { OperatorError } from '../../backend/src/operatorError';
+import { parseSettings, portSchema } from '../../backend/src/settings';
 import type { DevProject } from '../expoCli';
 
 const DATA_DIRECTORY = path.resolve(import.meta.dirname, '../../.data');
 const LOOPBACK_HOSTS = ['localhost', '127.0.0.1', '::1'];
 const WILDCARD_HOSTS = ['0.0.0.0', '::'];
 
-const PORT_REQUIREMENT = 'must be a port number from 1 to 65535';
-const REQUIREMENTS = {
-  PORT: PORT_REQUIREMENT,
-  PREVIEW_PORT: PORT_REQUIREMENT,
-  PUBLIC_URL: 'must be an http:// or https:// URL',
-  SMTP_URL: 'must be an smtp:// or smtps:// URL',
-  LOG_LEVEL: `must be one of ${LOG_LEVELS.join(', ')}`,
-  DEV_SEED_COORDINATES: 'must be "lat,lng" in decimal degrees, such as 48.4098,15.6152',
-};
+const DEFAULT_PREVIEW_PORT = 8081;
 
-const portSchema = z.coerce.number().int().min(1).max(65_535);
-const environmentSchema = z.object({
-  PORT: portSchema.default(4000),
-  PREVIEW_PORT: portSchema.default(8081),
-  HOST: z.string().optional(),
-  PUBLIC_URL: z.url({ protocol: /^https?$/ }).optional(),
-  SMTP_URL: z.url({ protocol: /^smtps?$/ }).optional(),
-  MAIL_FROM: z.string().default('Thenabouts <thenabouts@example.org>'),
-  MEDIA_DIRECTORY: z.string().optional(),
-  SIGNING_SECRET: z.string().default(() => randomBytes(32).toString('hex')),
-  LOG_LEVEL: z.enum(LOG_LEVELS).default('warn'),
-  DEV_SEED_COORDINATES: z
-    .string()
-    .transform((text): unknown => text.split(',').map((part) => part.trim()))
-    .pipe(z.tuple([acceptNumericText(latitudeSchema), acceptNumericText(longitudeSchema)]))
-    .transform(([lat, lng]) => ({ lat, lng }))
-    .optional(),
-});
+const coordinatesSchema = z
+  .string()
+  .transform((text): unknown => text.split(',').map((part) => part.trim()))
+  .pipe(z.tuple([acceptNumericText(latitudeSchema), acceptNumericText(longitudeSchema)]))
+  .transform(([lat, lng]) => ({ lat, lng }));
 
-function parseEnvironment(environment: NodeJS.ProcessEnv) {
-  const setEntries = Object.entries(environment).filter(([, value]) => value?.trim());
-  const result = environmentSchema.safeParse(Object.fromEntries(setEntries));
-  if (result.success) return result.data;
-  const invalidNames = result.error.issues.map((issue) => issue.path[0]);
-  const lines = Object.entries(REQUIREMENTS)
-    .filter(([name]) => invalidNames.includes(name))
-    .map(([name, requirement]) => `${name} ${requirement}.`);
-  throw new OperatorError(lines.join('\n'));
+function parsePreviewSettings({ PREVIEW_PORT, DEV_SEED_COORDINATES }: NodeJS.ProcessEnv) {
+  const previewPort = portSchema.default(DEFAULT_PREVIEW_PORT).safeParse(PREVIEW_PORT);
+  if (!previewPort.success) {
+    throw new OperatorError(`PREVIEW_PORT is invalid: it ${previewPort.error.issues[0]?.message}.`);
+  }
+  const seedCoordinates = coordinatesSchema.optional().safeParse(DEV_SEED_COORDINATES);
+  if (!seedCoordinates.success) {
+    throw new OperatorError(
+      'DEV_SEED_COORDINATES is invalid: it must be "lat,lng" in decimal degrees, such as 48.4098,15.6152.',
+    );
+  }
+  return { previewPort: previewPort.data, seedCoordinates: seedCoordinates.data };
 }
 
 function listNetworkAddresses(): string[] {
@@ -71,39 +53,54 @@ function formatOrigin(host: string, port: number): string {
 
 export type DevSettings = ReturnType<typeof readDevSettings>;
 
+/** The production backend's settings and rules, with a default for each one. */
 export function readDevSettings(project: DevProject, environment: NodeJS.ProcessEnv) {
-  const variables = parseEnvironment(environment);
-  const { PORT: port, PREVIEW_PORT: previewPort } = variables;
+  const variables = Object.fromEntries(
+    Object.entries(environment).filter(([, value]) => value?.trim()),
+  );
+  const settings = parseSettings({
+    DATABASE_URL: getDatabaseUrl(),
+    // The test logins need no password, so only a phone's backend is on the network by default.
+    HOST: project === 'phone' ? '0.0.0.0' : '127.0.0.1',
+    MAIL_FROM: 'Thenabouts <thenabouts@example.org>',
+    MEDIA_DIRECTORY: path.join(DATA_DIRECTORY, 'media'),
+    SIGNING_SECRET: randomBytes(32).toString('hex'),
+    LOG_LEVEL: 'warn',
+    // These two only pass validation: their defaults depend on the addresses in use.
+    PUBLIC_URL: 'http://localhost',
+    SMTP_URL: 'smtp://localhost',
+    ...variables,
+  });
+  const { HOST: host, PORT: port, DATABASE_URL: databaseUrl } = settings;
+  const { previewPort, seedCoordinates } = parsePreviewSettings(variables);
   if (port === previewPort) {
     throw new OperatorError(`PORT and PREVIEW_PORT must differ, but both are ${port}.`);
   }
 
-  // The test logins need no password, so only a phone's backend is on the network by default.
-  const host = variables.HOST ?? (project === 'phone' ? '0.0.0.0' : '127.0.0.1');
   const reachableHosts = WILDCARD_HOSTS.includes(host) ? listNetworkAddresses() : [host];
   const publicHost = reachableHosts[0] ?? '127.0.0.1';
-  const databaseUrl = getDatabaseUrl();
-
   return {
     host,
     port,
     previewPort,
     publicHost,
     isLoopback: LOOPBACK_HOSTS.includes(host),
-    publicUrl: variables.PUBLIC_URL?.replace(/\/+$/, '') ?? formatOrigin(publicHost, port),
+    publicUrl: variables.PUBLIC_URL ? settings.PUBLIC_URL : formatOrigin(publicHost, port),
     previewUrl: formatOrigin(publicHost, previewPort),
-    previewOrigins: [...LOOPBACK_HOSTS, ...reachableHosts].map((originHost) =>
-      formatOrigin(originHost, previewPort),
-    ),
+    previewOrigins: [
+      ...LOOPBACK_HOSTS,
+      ...reachableHosts,
+      new URL(settings.PUBLIC_URL).hostname,
+    ].map((originHost) => formatOrigin(originHost, previewPort)),
     databaseUrl,
     // One directory for each database: the backend deletes files that its database does not list.
-    mediaDirectory:
-      variables.MEDIA_DIRECTORY ??
-      path.join(DATA_DIRECTORY, 'media', resolveConnectionConfig(databaseUrl).database),
-    smtpUrl: variables.SMTP_URL,
-    mailFrom: variables.MAIL_FROM,
-    signingSecret: variables.SIGNING_SECRET,
-    logLevel: variables.LOG_LEVEL,
-    seedCoordinates: variables.DEV_SEED_COORDINATES,
+    mediaDirectory: variables.MEDIA_DIRECTORY
+      ? settings.MEDIA_DIRECTORY
+      : path.join(settings.MEDIA_DIRECTORY, resolveConnectionConfig(databaseUrl).database),
+    smtpUrl: variables.SMTP_URL && settings.SMTP_URL,
+    mailFrom: settings.MAIL_FROM,
+    signingSecret: settings.SIGNING_SECRET,
+    logLevel: settings.LOG_LEVEL,
+    seedCoordinates,
   };
 }

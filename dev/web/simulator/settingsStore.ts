@@ -66,9 +66,10 @@ export const settingsStore = createStore<SimulatorSettings>(
 storedSettings.writeValue(settingsStore.getState());
 settingsStore.subscribe(storedSettings.writeValue);
 
-/** Throws a `ZodError` that names the setting if a value of `changes` is invalid. */
+/** Throws an error that names the setting if a value of `changes` is invalid. */
 export function updateSettings(changes: Partial<SimulatorSettings>): void {
-  settingsSchema.parse({ ...settingsStore.getState(), ...changes });
+  const { error } = settingsSchema.safeParse({ ...settingsStore.getState(), ...changes });
+  if (error) throw new Error(`Invalid simulator settings:\n${z.prettifyError(error)}`);
   settingsStore.setState(changes);
 }
 
