@@ -1,3 +1,5 @@
+import { StyleSheet } from 'react-native';
+
 import {
   ErrorView,
   LargeTitle,
@@ -73,8 +75,14 @@ export function MyMemoriesScreen() {
           onRefresh={refetch}
         />
       ) : (
-        <ScreenContent>{renderPlaceholder()}</ScreenContent>
+        <ScreenContent contentContainerStyle={styles.placeholder}>
+          {renderPlaceholder()}
+        </ScreenContent>
       )}
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  placeholder: { width: '100%', maxWidth: 360, alignSelf: 'center' },
+});

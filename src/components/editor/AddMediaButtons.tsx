@@ -47,7 +47,7 @@ export function AddMediaButtons({ isDisabled, onSelect }: AddMediaButtonsProps) 
 const useStyles = defineStyles(({ colors }) => ({
   grid: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
   button: {
-    minWidth: '30%',
+    flexBasis: '30%',
     flexGrow: 1,
     alignItems: 'center',
     gap: spacing.xs,

@@ -24,7 +24,6 @@ export function EditorForm({ draft, authorName }: { draft: Draft; authorName: Au
   const syncFailure = useSyncFailure(draft.id);
   const scrollView = useRef<ScrollView>(null);
   const syncState = getSyncState(draft, syncFailure);
-  const isBlank = isBlankDraft(draft);
   const isSubmitted = isSubmittedDraft(draft);
 
   const hasBlockingNotice = syncState === 'awaitingChoice' || syncFailure?.isTransient === false;
@@ -34,7 +33,7 @@ export function EditorForm({ draft, authorName }: { draft: Draft; authorName: Au
 
   return (
     <>
-      <SyncStatusLine syncState={isBlank ? null : syncState} />
+      <SyncStatusLine draft={draft} />
       <ScreenContent
         ref={scrollView}
         keyboardDismissMode="interactive"
@@ -45,7 +44,7 @@ export function EditorForm({ draft, authorName }: { draft: Draft; authorName: Au
         <MediaSection draft={draft} />
         <SpotPicker draftId={draft.id} spot={draft.fields.spot} />
         <SubmitSection actions={actions} authorName={authorName} isSubmitted={isSubmitted} />
-        {!isBlank && <DeleteMemoryRow memoryId={draft.id} />}
+        {!isBlankDraft(draft) && <DeleteMemoryRow memoryId={draft.id} />}
       </ScreenContent>
       {isSubmitted && <SaveChangesFooter draft={draft} actions={actions} />}
     </>

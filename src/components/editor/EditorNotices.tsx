@@ -1,6 +1,5 @@
 import { NoticeBar } from '@/components/common';
 import { useDraftService, useDraftState, useSyncFailure } from '@/hooks/editor/useDraftState';
-import { useDeviceState } from '@/hooks/useAppStores';
 import type { Draft } from '@/models/draft';
 
 import { ConflictCard } from './ConflictCard';
@@ -11,7 +10,6 @@ export function EditorNotices({ draft }: { draft: Draft }) {
   const draftService = useDraftService();
   const syncFailure = useSyncFailure(draft.id);
   const hasStorageError = useDraftState((state) => state.hasStorageError);
-  const isOnline = useDeviceState((state) => state.isOnline);
 
   return (
     <>
@@ -34,14 +32,6 @@ export function EditorNotices({ draft }: { draft: Draft }) {
         />
       )}
       <ConflictCard draft={draft} />
-      {(!isOnline || syncFailure?.isTransient) && (
-        <NoticeBar
-          tone="neutral"
-          icon="cloud-offline"
-          title="Offline"
-          message="You can keep going. Everything is safe on this phone until the connection is back."
-        />
-      )}
       {syncFailure?.isTransient === false && (
         <NoticeBar
           tone="danger"

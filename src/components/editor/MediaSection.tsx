@@ -98,7 +98,7 @@ export function MediaSection({ draft }: { draft: Draft }) {
         <ConfirmDialog
           isVisible={removal.isVisible}
           title={`Remove this ${MEDIA_KIND_NOUNS[removal.item.kind]}?`}
-          message="If you made it in Thenabouts, there is no other copy."
+          message="It will no longer be part of this memory. If you made it in Thenabouts, this is the only copy."
           confirmLabel="Remove"
           isDestructive
           onConfirm={() => removeItem(removal.item)}

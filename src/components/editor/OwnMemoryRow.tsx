@@ -3,9 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText, ListRow, StatusBadge, Thumbnail } from '@/components/common';
 import { spacing } from '@/constants/theme';
 import { useDraftMedia } from '@/hooks/editor/useDraftMedia';
-import { useSyncFailure } from '@/hooks/editor/useDraftState';
 import type { Draft } from '@/models/draft';
-import { getSyncState } from '@/services/drafts/draftStatus';
 import { getDisplayTitle } from '@/services/drafts/ownMemoryList';
 import { joinDetails } from '@/utils/format';
 
@@ -20,7 +18,6 @@ interface OwnMemoryRowProps {
 export function OwnMemoryRow({ draft, onPress }: OwnMemoryRowProps) {
   const { fields, serverCopy } = draft;
   const media = useDraftMedia(draft);
-  const syncFailure = useSyncFailure(draft.id);
 
   return (
     <ListRow
@@ -32,7 +29,7 @@ export function OwnMemoryRow({ draft, onPress }: OwnMemoryRowProps) {
     >
       <View style={styles.badges}>
         <StatusBadge status={serverCopy?.status ?? 'draft'} />
-        <SyncBadge syncState={getSyncState(draft, syncFailure)} />
+        <SyncBadge draft={draft} />
       </View>
       {onPress && serverCopy?.rejectReason ? (
         <AppText variant="detail" color="danger" numberOfLines={3}>

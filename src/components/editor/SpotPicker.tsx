@@ -43,6 +43,13 @@ export const SpotPicker = memo(function SpotPicker({ draftId, spot }: SpotPicker
     spot ?? fix ?? browsedPlace ?? nearbyCenter,
   );
   if (!spot && fix && framedCenter !== fix) setFramedCenter(fix);
+  const [previousSpot, setPreviousSpot] = useState(spot);
+  if (spot !== previousSpot) {
+    setPreviousSpot(spot);
+    // New coordinates that already have a label come from the server's copy, not from a gesture.
+    const isMoved = spot?.lat !== previousSpot?.lat || spot?.lng !== previousSpot?.lng;
+    if (isMoved && spot?.isLabelResolved) setFramedCenter(spot);
+  }
   const viewport = useMemo(() => frameSpot(framedCenter), [framedCenter]);
 
   useEffect(() => {

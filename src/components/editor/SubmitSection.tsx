@@ -29,7 +29,11 @@ export function SubmitSection({ actions, authorName, isSubmitted }: SubmitSectio
     <GroupedList title="Sharing" isPadded>
       <TextField
         label="Author name"
-        hint="Visitors see this name with the memory."
+        hint={
+          isSubmitted
+            ? 'Goes on this memory with the next change that you save.'
+            : 'Visitors see this name with the memory.'
+        }
         autoComplete="name"
         enterKeyHint="done"
         lengthLimit={TEXT_LIMITS.displayName.max}
@@ -67,11 +71,15 @@ export function SubmitSection({ actions, authorName, isSubmitted }: SubmitSectio
       )}
       {!isSubmitted && (
         <View style={styles.list}>
-          {submission.error && (
+          {(submission.isError || submission.data === false) && (
             <NoticeBar
               tone="danger"
               title="Not submitted"
-              message={getErrorMessage(submission.error)}
+              message={
+                submission.isError
+                  ? getErrorMessage(submission.error)
+                  : 'Something changed just now. Look over the memory, then submit it again.'
+              }
             />
           )}
           <PillButton

@@ -2,7 +2,13 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText, Badge, Icon, type IconName } from '@/components/common';
 import { OVERLAY_MAX_FONT_SCALE, spacing, type Tone } from '@/constants/theme';
-import type { SyncState } from '@/services/drafts/draftStatus';
+import { useSyncFailure } from '@/hooks/editor/useDraftState';
+import { useDeviceState } from '@/hooks/useAppStores';
+import { defineStyles } from '@/hooks/usePalette';
+import type { Draft } from '@/models/draft';
+import { isBlankDraft } from '@/services/drafts/draftContent';
+import { getSyncState, type SyncState } from '@/services/drafts/draftStatus';
+import { joinDetails } from '@/utils/format';
 
 interface SyncStateDescription {
   /** For a badge. */
@@ -50,31 +56,39 @@ const SYNC_STATES: Record<SyncState, SyncStateDescription> = {
 
 const BLANK_STATE = { message: 'Saves as you go', icon: 'cloud-outline' } as const;
 
-/** Says where the latest changes are. A null `syncState` stands for a draft without content. */
-export function SyncStatusLine({ syncState }: { syncState: SyncState | null }) {
-  const { icon, message } = syncState ? SYNC_STATES[syncState] : BLANK_STATE;
+/** Says where the latest changes are. It stays above the form, so that it never moves a field. */
+export function SyncStatusLine({ draft }: { draft: Draft }) {
+  const styles = useStyles();
+  const syncFailure = useSyncFailure(draft.id);
+  const isOnline = useDeviceState((state) => state.isOnline);
+  const isOffline = !isOnline || syncFailure?.isTransient;
+  const { icon, message } = isBlankDraft(draft)
+    ? BLANK_STATE
+    : SYNC_STATES[getSyncState(draft, syncFailure)];
+  const color = isOffline ? 'warning' : 'textSecondary';
   return (
     <View style={styles.line}>
-      <Icon name={icon} size={14} color="textSecondary" />
+      <Icon name={isOffline ? 'cloud-offline-outline' : icon} size={14} color={color} />
       <AppText
         variant="caption"
-        color="textSecondary"
+        color={color}
         maxFontSizeMultiplier={OVERLAY_MAX_FONT_SCALE}
         style={styles.message}
         testID="sync-status"
       >
-        {message}
+        {joinDetails(isOffline && 'Offline', message)}
       </AppText>
     </View>
   );
 }
 
-export function SyncBadge({ syncState }: { syncState: SyncState }) {
+export function SyncBadge({ draft }: { draft: Draft }) {
+  const syncState = getSyncState(draft, useSyncFailure(draft.id));
   const { label, tone, icon } = SYNC_STATES[syncState];
   return syncState === 'synced' ? null : <Badge label={label} tone={tone} icon={icon} />;
 }
 
-const styles = StyleSheet.create({
+const useStyles = defineStyles(({ colors }) => ({
   line: {
     flexDirection: 'row',
     alignItems: 'center',
@@ -83,6 +97,8 @@ const styles = StyleSheet.create({
     marginTop: -spacing.sm,
     paddingHorizontal: spacing.md,
     paddingBottom: spacing.sm,
+    borderBottomWidth: StyleSheet.hairlineWidth,
+    borderBottomColor: colors.separator,
   },
   message: { flexShrink: 1 },
-});
+}));

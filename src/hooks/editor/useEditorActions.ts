@@ -22,7 +22,9 @@ export function useEditorActions(draft: Draft, authorName: AuthorName) {
   const submission = useMutation({
     mutationFn: async () => {
       await authorName.saveName();
-      if (await draftService.submitDraft(id)) returnToMyMemories('Sent for review');
+      const isSubmitted = await draftService.submitDraft(id);
+      if (isSubmitted) returnToMyMemories('Sent for review');
+      return isSubmitted;
     },
   });
 
@@ -32,7 +34,7 @@ export function useEditorActions(draft: Draft, authorName: AuthorName) {
       await draftService.saveChanges(id, shownStatus);
       const { drafts, syncFailures } = draftStore.getState();
       const syncState = drafts[id] && getSyncState(drafts[id], syncFailures[id]);
-      if (syncState === 'synced') returnToMyMemories('Changes saved');
+      if (syncState === 'synced' || syncState === 'sending') returnToMyMemories('Changes saved');
       if (syncState === 'awaitingConnection') {
         returnToMyMemories('Saved on this phone. It will be sent when the connection is back.');
       }

@@ -1,12 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import { useEffect } from 'react';
 
-import { useDraftRuntime } from '@/contexts/DraftContext';
 import { useRuntime } from '@/contexts/RuntimeContext';
 import { PICK_FAILURE_MESSAGE } from '@/services/drafts/importPickedFile';
 
 import { useSessionState } from '../useAppStores';
 import { useToast } from '../useToast';
+import { useDraftService } from './useDraftState';
 
 /**
  * Android can destroy the app while the camera or a picker is open. At the next launch this adds
@@ -14,20 +14,19 @@ import { useToast } from '../useToast';
  */
 export function useInterruptedPickRecovery() {
   const navigation = useNavigation();
-  const { services, sessionStore } = useRuntime();
-  const { draftStore, draftService } = useDraftRuntime();
+  const { sessionStore } = useRuntime();
+  const draftService = useDraftService();
   const isRestoring = useSessionState((state) => state.isRestoring);
   const showToast = useToast();
 
   useEffect(() => {
-    const draft = Object.values(draftStore.getState().drafts).find(({ isPicking }) => isPicking);
-    if (isRestoring || !draft) return;
-    if (draft.ownerId === sessionStore.getState().profile?.id) {
-      navigation.navigate('Editor', { memoryId: draft.id });
+    const recovery = isRestoring ? null : draftService.recoverInterruptedPick();
+    if (!recovery) return;
+    if (recovery.draft.ownerId === sessionStore.getState().profile?.id) {
+      navigation.navigate('Editor', { memoryId: recovery.draft.id });
     }
-    void draftService
-      .addFiles(draft.id, services.mediaPicker.recoverInterruptedPick)
+    void recovery.refusals
       .catch(() => [PICK_FAILURE_MESSAGE])
       .then(([refusal]) => refusal && showToast(refusal, 'danger'));
-  }, [isRestoring, navigation, services, sessionStore, draftStore, draftService, showToast]);
+  }, [isRestoring, navigation, sessionStore, draftService, showToast]);
 }

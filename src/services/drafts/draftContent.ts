@@ -11,6 +11,7 @@ import {
 
 import type { Draft, DraftContent, DraftFields, DraftItem } from '@/models/draft';
 
+const partialContentSchema = memoryContentSchema.partial();
 const TEXT_FIELD_SCHEMAS = {
   title: memoryContentSchema.shape.title,
   body: memoryContentSchema.shape.body,
@@ -31,9 +32,8 @@ export function parseValidFields({ title, body, year, spot }: DraftFields) {
     year: { eraYear: year },
     spot,
   };
-  const schema = memoryContentSchema.partial();
   return Object.entries(inputs).flatMap(([key, input]) => {
-    const content: Partial<MemoryContent> | undefined = schema.safeParse(input).data;
+    const content: Partial<MemoryContent> | undefined = partialContentSchema.safeParse(input).data;
     return content ? [{ key, content }] : [];
   });
 }

@@ -68,7 +68,8 @@ export function removeItem(draft: Draft, itemId: string): Draft {
 }
 
 export function clearTransientFailures(draft: Draft): Draft {
-  return draft.items
-    .filter(({ failure }) => failure?.isTransient)
-    .reduce((result, { id }) => updateItem(result, id, { failure: null }), draft);
+  const items = draft.items.map((item) =>
+    item.failure?.isTransient ? { ...item, failure: null } : item,
+  );
+  return { ...draft, items };
 }

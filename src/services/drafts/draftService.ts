@@ -51,7 +51,7 @@ export function createDraftService(options: DraftServiceOptions) {
   const engine = createSyncEngine(context, state, isOnline);
   const commands = createDraftCommands(context, engine, pruner, services);
 
-  /** Syncs each of the profile's drafts now, with a new allowance of upload attempts. */
+  /** Stores and syncs each of the profile's drafts now, with a new allowance of upload attempts. */
   function resumeSync() {
     for (const { id } of repository.listDrafts(profileId)) {
       pruner.pruneDraft(id);
@@ -105,6 +105,20 @@ export function createDraftService(options: DraftServiceOptions) {
         else void engine.syncDraft(id);
       }
       return memories;
+    },
+
+    /**
+     * Call it once, at launch. Adds the result of a pick that outlived the app to its draft, and
+     * returns that draft with the outcome of `addFiles`, or null if no pick was interrupted.
+     */
+    recoverInterruptedPick: () => {
+      const [draft, ...olderDrafts] = Object.values(state.getState().drafts)
+        .filter(({ isPicking }) => isPicking)
+        .sort((a, b) => Date.parse(b.updatedAt) - Date.parse(a.updatedAt));
+      for (const older of olderDrafts) repository.saveDraft({ ...older, isPicking: false });
+      if (!draft) return null;
+      const refusals = commands.addFiles(draft.id, services.mediaPicker.recoverInterruptedPick);
+      return { draft, refusals };
     },
   };
 }

@@ -21,9 +21,10 @@ function adoptValues({ fields, items }: DraftContent, memory: Memory, keys: stri
   const remoteFields = Object.entries(remote.fields).filter(([name]) => keys.includes(name));
   return {
     fields: { ...fields, ...Object.fromEntries(remoteFields) },
-    items: items.map(
-      (item) => remote.items.find(({ id }) => id === item.id && keys.includes(id)) ?? item,
-    ),
+    items: items.map((item) => {
+      const remoteItem = remote.items.find(({ id }) => id === item.id && keys.includes(id));
+      return remoteItem ? { ...item, textContent: remoteItem.textContent } : item;
+    }),
   };
 }
 
@@ -77,8 +78,12 @@ export function mergeServerCopy(draft: Draft, memory: Memory): Draft {
     removedItems,
     conflictKeys,
     serverCopy: memory,
-    // A delayed request can apply only for as long as the revision that it expects is current.
-    sentValues: memory.revision === serverCopy?.revision ? sentValues : [],
+    // A delayed PATCH applies only at its expected revision; a delayed upload, until the item exists.
+    sentValues: sentValues.filter(({ key }) =>
+      key in remoteValues
+        ? memory.revision === serverCopy?.revision
+        : items.some(({ id }) => id === key),
+    ),
     approvedStatus: isApproved ? approvedStatus : null,
   };
 }

@@ -15,8 +15,8 @@ export function createServerMemoryCache(state: DraftStateContainer, storage: Key
       state.setState({ serverMemories: isOwnList ? memories : null });
     },
     saveMemories: (serverMemories: Memory[]) => {
-      storedList.writeValue(serverMemories);
       state.setState({ serverMemories });
+      storedList.writeValue(serverMemories);
     },
     clearMemories: () => {
       storedList.removeValue();

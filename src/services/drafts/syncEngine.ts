@@ -1,5 +1,7 @@
+import type { MemoryStatus } from '@thenabouts/domain';
+
 import type { DraftStateContainer, SyncFailure } from '@/models/draft';
-import { createNetworkError, hasErrorCode } from '@/services/api/apiError';
+import { ApiError, createNetworkError, hasErrorCode } from '@/services/api/apiError';
 
 import { hasUnsentChanges, isSubmittedDraft, mayExistOnServer } from './draftContent';
 import { toSyncFailure } from './itemUploader';
@@ -14,11 +16,15 @@ export type SyncEngine = ReturnType<typeof createSyncEngine>;
 
 /** Decides when each draft is synced. The requests for one draft never overlap. */
 export function createSyncEngine(
-  context: SyncContext,
+  baseContext: SyncContext,
   state: DraftStateContainer,
   isOnline: () => boolean,
 ) {
-  const { api, repository, uploader, getOwnDraft, onServerChange } = context;
+  const idsBeingDeleted = new Set<string>();
+  const getOwnDraft = (id: string) =>
+    idsBeingDeleted.has(id) ? undefined : baseContext.getOwnDraft(id);
+  const context = { ...baseContext, getOwnDraft };
+  const { api, repository, uploader, onServerChange } = context;
   const taskQueues = new Map<string, Promise<unknown>>();
   const queuedPasses = new Map<string, Promise<void>>();
   const timers = new Map<string, ReturnType<typeof setTimeout>>();
@@ -48,6 +54,10 @@ export function createSyncEngine(
     state.setState({ syncFailures: { ...syncFailures, [id]: failure } });
   }
 
+  function setApprovedStatus(id: string, approvedStatus: MemoryStatus) {
+    repository.updateDraft(id, (draft) => ({ ...draft, approvedStatus }));
+  }
+
   function scheduleRetry(id: string) {
     const draft = getOwnDraft(id);
     const needsRetry =
@@ -68,13 +78,8 @@ export function createSyncEngine(
       if (await runSyncPass(context, id)) idsAwaitingUploader.add(id);
       setFailure(id, undefined);
     } catch (error) {
-      const failure = hasErrorCode(error, 'unauthenticated') ? undefined : toSyncFailure(error);
-      setFailure(id, failure);
-      if (failure?.isTransient === false) {
-        repository.updateDraft(id, (draft) =>
-          isSubmittedDraft(draft) ? { ...draft, approvedStatus: null } : draft,
-        );
-      }
+      if (!(error instanceof ApiError)) console.warn(`Sync of draft ${id} failed.`, error);
+      setFailure(id, hasErrorCode(error, 'unauthenticated') ? undefined : toSyncFailure(error));
       throw error;
     } finally {
       scheduleRetry(id);
@@ -126,21 +131,26 @@ export function createSyncEngine(
      */
     submitDraft: (id: string) =>
       enqueueTask(id, async () => {
+        setApprovedStatus(id, 'draft');
         await runPass(id);
         const draft = getOwnDraft(id);
         if (!draft || hasUnsentChanges(draft)) return false;
         if (draft.serverCopy?.status !== 'draft') return isSubmittedDraft(draft);
         // A removed item whose aborted upload completes after this is still deleted.
-        repository.saveDraft({ ...draft, approvedStatus: 'pending' });
-        applyServerCopy(context, await api.submitMemory(id));
+        setApprovedStatus(id, 'pending');
+        try {
+          applyServerCopy(context, await api.submitMemory(id));
+        } catch (error) {
+          // The reply can be lost after the submission was stored.
+          await runPass(id);
+          if (getOwnDraft(id)?.serverCopy?.status !== 'pending') throw error;
+        }
         return true;
       }),
 
     /** Deletes the memory on the server and on the phone. Rejects with `ApiError`. */
     deleteMemory: (id: string) => {
-      // Without an approval the running pass starts no further step.
-      const approvedStatus = repository.getDraft(id)?.approvedStatus ?? null;
-      repository.updateDraft(id, (draft) => ({ ...draft, approvedStatus: null }));
+      idsBeingDeleted.add(id);
       uploader.abortUpload(id);
       return enqueueTask(id, async () => {
         const draft = repository.getDraft(id);
@@ -148,10 +158,11 @@ export function createSyncEngine(
           if (!draft || mayExistOnServer(draft)) await api.deleteMemory(id);
         } catch (error) {
           if (!hasErrorCode(error, 'not_found')) {
-            repository.updateDraft(id, (current) => ({ ...current, approvedStatus }));
             void syncDraft(id);
             throw error;
           }
+        } finally {
+          idsBeingDeleted.delete(id);
         }
         repository.removeDraft(id);
         onServerChange(id, 'deleted');

@@ -11,7 +11,7 @@ import {
   needsPlaceLabel,
 } from './draftContent';
 import type { DraftRepository } from './draftRepository';
-import type { ItemUploader } from './itemUploader';
+import { toSyncFailure, type ItemUploader } from './itemUploader';
 import { markDeletedElsewhere, mergeServerCopy } from './mergeServerCopy';
 import { planSyncSteps, type SyncStep } from './planSyncSteps';
 
@@ -111,7 +111,7 @@ function getStepKey(step: SyncStep): string {
  * the owner keeps typing. Returns whether an upload was left out because the uploader was busy.
  */
 export async function runSyncPass(context: SyncContext, id: string): Promise<boolean> {
-  const { getOwnDraft, uploader } = context;
+  const { getOwnDraft, repository, uploader } = context;
   const initialDraft = getOwnDraft(id);
   if (initialDraft && mayExistOnServer(initialDraft)) await refreshServerCopy(context, id);
   await resolvePlaceLabel(context, id);
@@ -125,6 +125,11 @@ export async function runSyncPass(context: SyncContext, id: string): Promise<boo
       await executeStep(context, id, step);
       completedKeys.add(getStepKey(step));
     } catch (error) {
+      // A refused request wrote nothing.
+      if (!toSyncFailure(error).isTransient) {
+        const { sentValues } = draft;
+        repository.updateDraft(id, (current) => ({ ...current, sentValues }));
+      }
       if (!hasErrorCode(error, 'stale_revision', 'not_found')) throw error;
       await refreshServerCopy(context, id);
       if (isSameVersion(getOwnDraft(id)?.serverCopy, draft.serverCopy)) throw error;
