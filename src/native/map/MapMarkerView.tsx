@@ -1,6 +1,6 @@
 import { Marker, ViewAnnotation, type ViewAnnotationRef } from '@maplibre/maplibre-react-native';
 import { toLngLat } from '@thenabouts/domain';
-import { useEffect, useRef } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { View, type NativeSyntheticEvent } from 'react-native';
 
 import type { MapMarker } from '@/models/map';
@@ -12,12 +12,15 @@ const PRESS_ACTIONS = [{ name: 'activate' }];
 export function MapMarkerView({ marker, zIndex }: { marker: MapMarker; zIndex: number }) {
   const { id, coordinates, anchor, element, accessibilityLabel, onPress, onDragEnd } = marker;
   const annotationRef = useRef<ViewAnnotationRef>(null);
-  const hasLayoutRef = useRef(false);
+  const [hasSize, setHasSize] = useState(false);
 
-  // Android draws a `ViewAnnotation` from a bitmap of its content, which needs a non-zero size.
+  // Android draws a `ViewAnnotation` from a bitmap of its content. `refresh` throws for a size of
+  // zero, and within one frame it would run before the content is updated.
   useEffect(() => {
-    if (hasLayoutRef.current) annotationRef.current?.refresh();
-  }, [element]);
+    if (!hasSize) return;
+    const frameId = requestAnimationFrame(() => annotationRef.current?.refresh());
+    return () => cancelAnimationFrame(frameId);
+  }, [element, hasSize]);
 
   const commonProps = {
     id,
@@ -38,10 +41,7 @@ export function MapMarkerView({ marker, zIndex }: { marker: MapMarker; zIndex: n
       aria-label={accessibilityLabel}
       accessibilityActions={onPress && PRESS_ACTIONS}
       onAccessibilityAction={onPress}
-      onLayout={() => {
-        hasLayoutRef.current = true;
-        annotationRef.current?.refresh();
-      }}
+      onLayout={onDragEnd && (({ nativeEvent }) => setHasSize(nativeEvent.layout.height > 0))}
     >
       {element}
     </View>
