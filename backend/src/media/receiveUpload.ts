@@ -2,8 +2,10 @@ import { writeFile } from 'node:fs/promises';
 
 import type { MultipartFile } from '@fastify/multipart';
 import {
+  formatInteger,
   mediaKindSchema,
   mediaUploadFieldsSchema,
+  TEXT_LIMITS,
   type FileMediaKind,
   type MediaUploadFields,
 } from '@thenabouts/domain';
@@ -41,7 +43,11 @@ async function readParts(request: FastifyRequest, filePath: string) {
         request.raw.on('data', refreshStallTimer);
         await writeFile(filePath, limitFileSize(part.file, fileKindSchema.parse(values.kind)));
       } else if (part.valueTruncated) {
-        throw new HttpError('too_large', 'This text is too long.');
+        const limit = formatInteger(TEXT_LIMITS.textItem.max);
+        throw new HttpError(
+          'too_large',
+          `This text is too long. The limit is ${limit} characters.`,
+        );
       } else {
         values[part.fieldname] = part.value;
       }

@@ -4,8 +4,14 @@ import { EMPTY_FILE_MESSAGE, type FileMediaKind } from '@thenabouts/domain';
 
 import { HttpError } from '../../http/httpError';
 import { detectFileFormat } from './detectFileFormat';
+import { hasTruncatedBox } from './hasTruncatedBox';
 import { processImage } from './processImage';
-import { assertFileSize, createKindMismatchError, createUnsupportedFileError } from './rejections';
+import {
+  assertFileSize,
+  createCorruptFileError,
+  createKindMismatchError,
+  createUnsupportedFileError,
+} from './rejections';
 import type { ProcessedFile, ProcessingPaths } from './types';
 import { remuxFileInWorker } from './workerPools';
 
@@ -23,6 +29,7 @@ export async function processFile(
 
   const format = await detectFileFormat(paths.inputPath);
   if (format === 'unsupported') throw createUnsupportedFileError();
+  if (await hasTruncatedBox(paths.inputPath, size)) throw createCorruptFileError(kind);
   if (format === 'container' || format === 'unknown') {
     return remuxFileInWorker({ paths, declaredKind: kind });
   }

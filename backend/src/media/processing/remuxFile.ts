@@ -1,6 +1,5 @@
 import { findDurationViolation, type FileMediaKind } from '@thenabouts/domain';
 import {
-  EncodedPacketSink,
   FilePathSource,
   Input,
   Logging,
@@ -14,12 +13,15 @@ import {
   WAVE,
   WavOutputFormat,
   type InputFormat,
-  type InputTrack,
 } from 'mediabunny';
 
 import { HttpError } from '../../http/httpError';
 import { copyTracks } from './copyTracks';
-import { createCorruptFileError, createUnsupportedFileError } from './rejections';
+import {
+  createCorruptFileError,
+  createUnsupportedCodecError,
+  createUnsupportedFileError,
+} from './rejections';
 import { selectTracks, type TrackSelection } from './selectTracks';
 import type { ProcessedFile, ProcessingPaths } from './types';
 
@@ -47,12 +49,9 @@ function selectExtension(inputFormat: InputFormat, { kind, hasPcmAudio }: TrackS
   return inputFormat === MP3 ? 'mp3' : 'm4a';
 }
 
-/** The demuxer ends a truncated track early without an error, so read its last indexed packet. */
-async function isTruncated(track: InputTrack): Promise<boolean> {
-  const sink = new EncodedPacketSink(track);
-  const indexedPacket = await sink.getPacket(Infinity, { metadataOnly: true });
-  const storedPacket = await sink.getPacket(Infinity);
-  return indexedPacket?.timestamp !== storedPacket?.timestamp;
+/** The WAV demuxer throws on a compressed codec, such as the ADPCM of dictation machines. */
+function rethrowDemuxerError(error: Error): never {
+  throw error.message.startsWith('Unsupported WAVE') ? createUnsupportedCodecError('audio') : error;
 }
 
 /** Validates an audio or video file and rewrites it without metadata. Nothing is re-encoded. */
@@ -63,7 +62,7 @@ export async function remuxFile({ paths, declaredKind }: RemuxTask): Promise<Pro
   });
   try {
     if (!(await input.canRead())) throw createUnsupportedFileError();
-    const selection = await selectTracks(input, declaredKind);
+    const selection = await selectTracks(input, declaredKind).catch(rethrowDemuxerError);
     const { kind, videoTrack, audioTracks } = selection;
     const tracks = videoTrack ? [videoTrack, ...audioTracks] : audioTracks;
 
@@ -71,9 +70,7 @@ export async function remuxFile({ paths, declaredKind }: RemuxTask): Promise<Pro
     const durationSec = (await input.computeDuration(tracks)) - startSec;
     const durationViolation = findDurationViolation(kind, durationSec);
     if (durationViolation) throw new HttpError('too_large', durationViolation);
-    if (durationSec <= 0 || (await Promise.all(tracks.map(isTruncated))).includes(true)) {
-      throw createCorruptFileError(kind);
-    }
+    if (durationSec <= 0) throw createCorruptFileError(kind);
 
     const extension = selectExtension(await input.getFormat(), selection);
     const format = OUTPUT_FORMAT_BY_EXTENSION[extension];
