@@ -1,8 +1,12 @@
 import { readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 
+export function resolveMediaFixturePath(fileName) {
+  return path.join(import.meta.dirname, '../fixtures/media', fileName);
+}
+
 export function readMediaFixture(fileName) {
-  return readFileSync(path.join(import.meta.dirname, '../fixtures/media', fileName));
+  return readFileSync(resolveMediaFixturePath(fileName));
 }
 
 /** The sorted absolute paths of all files in the media directory, temporary ones included. */
