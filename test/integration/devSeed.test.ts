@@ -1,6 +1,5 @@
 import assert from 'node:assert/strict';
 import { rm } from 'node:fs/promises';
-import path from 'node:path';
 import { after, mock, test } from 'node:test';
 
 import { seedEmptyDatabase } from '../../dev/backend/seedEmptyDatabase';
@@ -19,19 +18,26 @@ async function listMemories() {
   return database.selectFrom('memories').select(['id', 'revision']).orderBy('id').execute();
 }
 
+/** Runs a seed that fails at its first write to `table` that violates `condition`. */
+async function interruptSeed(table, condition) {
+  await database.pool.query(`alter table ${table} add constraint fault check (${condition})`);
+  await assert.rejects(
+    seedEmptyDatabase(dependencies, { mediaDirectory, seedCoordinates: SEED_COORDINATES }),
+    /fault/,
+  );
+  await database.pool.query(`alter table ${table} drop constraint fault`);
+}
+
 test('the dev seed', async (context) => {
   const runSeed = () => seedEmptyDatabase(dependencies, { mediaDirectory });
 
   await context.test('is completed at the same centre after an interruption', async () => {
-    await database.pool.query(
-      `alter table memories add constraint fault check (status <> 'rejected')`,
-    );
-    await assert.rejects(
-      seedEmptyDatabase(dependencies, { mediaDirectory, seedCoordinates: SEED_COORDINATES }),
-    );
-    await database.pool.query('alter table memories drop constraint fault');
+    await interruptSeed('street_tiles', 'false');
+    await interruptSeed('dev_seed', 'not is_complete');
+    const interruptedMemories = await listMemories();
 
     assert.deepEqual(await runSeed(), SEED_COORDINATES);
+    assert.notDeepEqual(await listMemories(), interruptedMemories);
     const statuses = await database.selectFrom('memories').select('status').distinct().execute();
     assert.equal(statuses.length, 4);
     assert.ok((await listNearby(backend.visitor, SEED_COORDINATES))[0].distanceM < 100);
@@ -45,11 +51,11 @@ test('the dev seed', async (context) => {
 
   await context.test('restores lost sample files and keeps other memories', async () => {
     const { id } = await createDraft(await backend.signIn());
-    const files = await listMediaFiles(backend);
-    for (const filePath of files) await rm(path.resolve(mediaDirectory, filePath));
+    const files = listMediaFiles(backend);
+    for (const filePath of files) await rm(filePath);
 
     await runSeed();
-    assert.equal((await listMediaFiles(backend)).length, files.length);
+    assert.equal(listMediaFiles(backend).length, files.length);
     assert.ok((await listMemories()).some((memory) => memory.id === id));
   });
 
