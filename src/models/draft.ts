@@ -55,7 +55,7 @@ export const draftSchema = z.object({
   /** The server's last reply, and the base of the three-way merge. Null before creation. */
   serverCopy: memorySchema.nullable(),
   /** Values sent since `serverCopy`, which identify an own write whose reply was lost. */
-  sentValues: z.array(z.object({ key: z.string(), value: z.string() })),
+  sentValues: z.array(z.object({ key: z.string(), value: z.string(), expiresAtMs: z.number() })),
   /** Field names and text item ids that were changed both here and on another device. */
   conflictKeys: z.array(z.string()),
   /** The status in which the owner agreed to send the changes. Null keeps them on the phone. */

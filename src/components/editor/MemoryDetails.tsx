@@ -1,19 +1,16 @@
 import { useNavigation } from '@react-navigation/native';
-import { isSubmitted, type Memory, type MemoryStatus } from '@thenabouts/domain';
+import { isSubmitted, type MemoryStatus } from '@thenabouts/domain';
 
 import {
-  ErrorView,
   GroupedList,
-  LoadingView,
   NoticeBar,
   PillButton,
   ScreenContent,
   ScreenFooter,
   STATUS_BADGES,
 } from '@/components/common';
-import { HistoryTimeline } from '@/components/content/HistoryTimeline';
+import { HistoryCard } from '@/components/content/HistoryCard';
 import { useMemoryNavigation } from '@/hooks/useMemoryNavigation';
-import { useHistoryQuery } from '@/hooks/useMemoryQuery';
 import type { Draft } from '@/models/draft';
 
 import { DeleteMemoryRow } from './DeleteMemoryRow';
@@ -43,15 +40,6 @@ const NEXT_STEPS: Record<MemoryStatus, { title: string; message: string; editLab
   },
 };
 
-function MemoryHistory({ memory }: { memory: Memory }) {
-  const { data: entries, error, refetch } = useHistoryQuery(memory.id);
-  if (entries) {
-    return <HistoryTimeline entries={entries} createdAt={memory.createdAt} audience="owner" />;
-  }
-  if (!error) return <LoadingView isCompact />;
-  return <ErrorView isCompact title="The history didn’t load" error={error} onRetry={refetch} />;
-}
-
 /** Where a memory stands, how it got there, and the next step for its status. */
 export function MemoryDetails({ draft }: { draft: Draft }) {
   const navigation = useNavigation();
@@ -69,12 +57,8 @@ export function MemoryDetails({ draft }: { draft: Draft }) {
         </GroupedList>
         <RejectionNotice draft={draft} />
         <NoticeBar tone={tone} icon={icon} title={title} message={message} />
-        {memory && (
-          <GroupedList title="History" isPadded>
-            {/* A new status remounts the history, which reloads it. */}
-            <MemoryHistory key={status} memory={memory} />
-          </GroupedList>
-        )}
+        {/* A new status remounts the history, which reloads it. */}
+        {memory && <HistoryCard key={status} memory={memory} audience="owner" />}
         <DeleteMemoryRow memoryId={draft.id} />
       </ScreenContent>
       <ScreenFooter>

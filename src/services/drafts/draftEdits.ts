@@ -4,8 +4,12 @@ import type { Draft, DraftItem } from '@/models/draft';
 
 import { isSubmittedDraft, toDraftContent, toDraftItem } from './draftContent';
 
-/** The server can still complete an aborted upload, but not later than this after the abort. */
-export const TOMBSTONE_LIFETIME_MS = 120_000;
+/** The server can still apply a request that timed out or was aborted, but no later than this. */
+export const MAX_REQUEST_DELAY_MS = 120_000;
+
+export function isUnexpired({ expiresAtMs }: { expiresAtMs: number }): boolean {
+  return expiresAtMs > Date.now();
+}
 
 export function createBlankDraft(id: string, ownerId: string): Draft {
   return {
@@ -58,7 +62,7 @@ export function updateItem(draft: Draft, itemId: string, changes: Partial<DraftI
 export function removeItem(draft: Draft, itemId: string): Draft {
   const item = draft.items.find(({ id }) => id === itemId);
   if (!item) return draft;
-  const expiresAtMs = item.wasSent ? Date.now() + TOMBSTONE_LIFETIME_MS : 0;
+  const expiresAtMs = item.wasSent ? Date.now() + MAX_REQUEST_DELAY_MS : 0;
   return {
     ...draft,
     items: draft.items.filter((candidate) => candidate !== item),

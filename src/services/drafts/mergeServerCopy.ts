@@ -10,7 +10,7 @@ import {
   toDraftContent,
   toDraftItem,
 } from './draftContent';
-import { createBlankDraft } from './draftEdits';
+import { createBlankDraft, isUnexpired } from './draftEdits';
 
 /** An edit has more consequences at a higher rank, so an approval does not extend upward. */
 const STATUS_RANKS: Record<MemoryStatus, number> = { draft: 0, rejected: 0, pending: 1, active: 2 };
@@ -41,7 +41,7 @@ function mergeItems(draft: Draft, memory: Memory) {
   return {
     items: [...keptItems, ...addedItems].sort((a, b) => a.sortOrder - b.sortOrder),
     removedItems: draft.removedItems.filter(
-      ({ id, expiresAtMs }) => remoteIds.has(id) || expiresAtMs > Date.now(),
+      (removed) => remoteIds.has(removed.id) || isUnexpired(removed),
     ),
   };
 }
@@ -79,7 +79,7 @@ export function mergeServerCopy(draft: Draft, memory: Memory): Draft {
     conflictKeys,
     serverCopy: memory,
     // A delayed PATCH applies only at its expected revision; a delayed upload, until the item exists.
-    sentValues: sentValues.filter(({ key }) =>
+    sentValues: sentValues.filter(isUnexpired).filter(({ key }) =>
       key in remoteValues
         ? memory.revision === serverCopy?.revision
         : items.some(({ id }) => id === key),

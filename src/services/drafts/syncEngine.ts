@@ -4,6 +4,7 @@ import type { DraftStateContainer, SyncFailure } from '@/models/draft';
 import { ApiError, createNetworkError, hasErrorCode } from '@/services/api/apiError';
 
 import { hasUnsentChanges, isSubmittedDraft, mayExistOnServer } from './draftContent';
+import { isUnexpired } from './draftEdits';
 import { toSyncFailure } from './itemUploader';
 import { isAwaitingRetry } from './planSyncSteps';
 import { applyServerCopy, runSyncPass, type SyncContext } from './syncPass';
@@ -58,12 +59,13 @@ export function createSyncEngine(
     repository.updateDraft(id, (draft) => ({ ...draft, approvedStatus }));
   }
 
+  /** Also keeps checking the server for as long as a delayed request can still arrive there. */
   function scheduleRetry(id: string) {
     const draft = getOwnDraft(id);
     const needsRetry =
       state.getState().syncFailures[id]?.isTransient ||
       draft?.items.some(isAwaitingRetry) ||
-      draft?.removedItems.some(({ expiresAtMs }) => expiresAtMs > Date.now());
+      draft?.removedItems.some(isUnexpired) || draft?.sentValues.some(isUnexpired);
     if (!draft || !needsRetry || !isOnline()) return void retryCounts.delete(id);
     if (timers.has(id)) return;
     const retryCount = retryCounts.get(id) ?? 0;

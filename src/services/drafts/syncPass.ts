@@ -10,6 +10,7 @@ import {
   mayExistOnServer,
   needsPlaceLabel,
 } from './draftContent';
+import { MAX_REQUEST_DELAY_MS } from './draftEdits';
 import type { DraftRepository } from './draftRepository';
 import { toSyncFailure, type ItemUploader } from './itemUploader';
 import { markDeletedElsewhere, mergeServerCopy } from './mergeServerCopy';
@@ -69,14 +70,15 @@ async function refreshServerCopy(context: SyncContext, id: string) {
 
 /** Written before the request, so that it survives a kill between the request and its reply. */
 function recordSentValues(draft: Draft, keys: string[]): Draft {
-  const newValues = Object.entries(listCanonicalValues(draft))
-    .map(([key, value]) => ({ key, value }))
-    .filter(
-      ({ key, value }) =>
-        keys.includes(key) &&
-        !draft.sentValues.some((sent) => sent.key === key && sent.value === value),
-    );
-  return { ...draft, sentValues: [...draft.sentValues, ...newValues] };
+  const values = listCanonicalValues(draft);
+  const expiresAtMs = Date.now() + MAX_REQUEST_DELAY_MS;
+  const newValues = Object.entries(values)
+    .filter(([key]) => keys.includes(key))
+    .map(([key, value]) => ({ key, value, expiresAtMs }));
+  const otherValues = draft.sentValues.filter(
+    ({ key, value }) => !keys.includes(key) || value !== values[key],
+  );
+  return { ...draft, sentValues: [...otherValues, ...newValues] };
 }
 
 async function executeStep(context: SyncContext, id: string, step: SyncStep) {

@@ -1,9 +1,10 @@
 import assert from 'node:assert/strict';
-import { test } from 'node:test';
+import { mock, test } from 'node:test';
 
 import { MAX_MEDIA_ITEM_COUNT } from '@thenabouts/domain';
 
 import { UNCHANGED_REJECTION_MESSAGE } from '../../../src/services/drafts/draftStatus';
+import { MAX_RETRY_DELAY_MS } from '../../../src/services/drafts/syncEngine';
 import { createTestPhone, enableMockTimers, interceptRequests, STORY } from './testPhone';
 
 enableMockTimers();
@@ -21,6 +22,22 @@ for (const nextTitle of ['A third title', 'The bakery']) {
     assert.equal(phone.server.memories.get(id).title, nextTitle);
   });
 }
+
+test('a timed-out change that arrives after it was undone is overwritten', async () => {
+  const phone = createTestPhone();
+  const id = await phone.createMemory('draft');
+  phone.service.setField(id, 'body', '');
+  await phone.settleRequests(interceptRequests('updateMemory', 'hold'));
+  const update = phone.pendingRequests.shift();
+  update.loseRequest();
+  phone.service.setField(id, 'body', STORY);
+  await phone.settleRequests();
+
+  update.deliverReply();
+  mock.timers.tick(MAX_RETRY_DELAY_MS);
+  await phone.settleRequests();
+  assert.equal(phone.server.memories.get(id).body, STORY);
+});
 
 test('changes to different fields on two devices are merged after a 409', async () => {
   const phone = createTestPhone();
