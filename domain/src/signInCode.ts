@@ -1,3 +1,5 @@
+import { foldFullWidthCharacters } from './text';
+
 /** Crockford's base32 alphabet. */
 export const SIGN_IN_CODE_ALPHABET = '0123456789ABCDEFGHJKMNPQRSTVWXYZ';
 export const SIGN_IN_CODE_LENGTH = 12;
@@ -12,8 +14,7 @@ const SIGN_IN_DEEP_LINK = 'thenabouts://sign-in';
  */
 export function normalizeSignInCode(input: string): string {
   const code = /[?&]code=([\w-]+)/.exec(input)?.[1] ?? input;
-  return code
-    .normalize('NFKC')
+  return foldFullWidthCharacters(code)
     .toUpperCase()
     .replace(/[^0-9A-Z]/g, '')
     .replace(/O/g, '0')

@@ -1,6 +1,24 @@
+/** NUL, which PostgreSQL cannot store, and unpaired surrogates, which UTF-8 cannot encode. */
+const UNENCODABLE_CHARACTER = /[\0\ud800-\udfff]/u;
+/**
+ * More combining marks in a row than Unicode's stream-safe format allows. No language needs them,
+ * and the time of `normalize` is quadratic in their number.
+ */
+const EXCESSIVE_MARK_RUN = /\p{M}{31}/u;
+
+export function isStorableText(text: string): boolean {
+  return !UNENCODABLE_CHARACTER.test(text) && !EXCESSIVE_MARK_RUN.test(text);
+}
+
 /** Returns the stored form of user text: trimmed, NFC, with LF line endings. */
 export function normalizeText(text: string): string {
-  return text.replace(/\r\n?/g, '\n').trim().normalize('NFC');
+  const trimmedText = text.replace(/\r\n?/g, '\n').trim();
+  return isStorableText(trimmedText) ? trimmedText.normalize('NFC') : trimmedText;
+}
+
+/** Replaces the full-width letters and digits of East Asian keyboards with ASCII. */
+export function foldFullWidthCharacters(text: string): string {
+  return text.replace(/[\uff01-\uff5e]+/g, (run) => run.normalize('NFKC'));
 }
 
 /** Like `normalizeText`, for one-line fields: a pasted line break or tab becomes one space. */

@@ -1,10 +1,15 @@
 import { z } from 'zod';
 
 import { MIN_ERA_YEAR, type LengthLimit } from '../limits';
-import { formatInteger, measureTextLength, normalizeLine, normalizeText } from '../text';
+import {
+  foldFullWidthCharacters,
+  formatInteger,
+  isStorableText,
+  measureTextLength,
+  normalizeLine,
+  normalizeText,
+} from '../text';
 
-/** NUL, which PostgreSQL cannot store, and unpaired surrogates, which UTF-8 cannot encode. */
-const UNSTORABLE_CHARACTER = /[\0\ud800-\udfff]/u;
 /** UTC+14 is the first time zone to enter a new year. */
 const MAX_UTC_OFFSET_MS = 14 * 3_600_000;
 
@@ -15,10 +20,7 @@ export function createTextSchema(label: string, limit: LengthLimit, normalize = 
       error: ({ input }) => `${label} ${input === undefined ? 'is required' : 'must be text'}.`,
     })
     .overwrite(normalize)
-    .refine(
-      (text) => !UNSTORABLE_CHARACTER.test(text),
-      `${label} contains a character that cannot be saved.`,
-    )
+    .refine(isStorableText, `${label} contains a character that cannot be saved.`)
     .refine(
       (text) => measureTextLength(text) >= limit.min,
       limit.min > 1 ? `${label} needs at least ${limit.min} characters.` : `${label} is required.`,
@@ -74,7 +76,7 @@ function getEraYearMessage(): string {
 export const eraYearSchema = z.preprocess(
   (value) => {
     if (typeof value !== 'string') return value;
-    const text = value.normalize('NFKC').trim();
+    const text = foldFullWidthCharacters(value).trim();
     if (text === '') return null;
     return /^(\d{4}|\d{3}0\s?['’]?s)$/i.test(text) ? Number(text.slice(0, 4)) : text;
   },

@@ -32,7 +32,7 @@ test('pasted line breaks become spaces in a title and LF in a story', () => {
 });
 
 test('text that cannot be stored is refused with its cause', () => {
-  for (const text of ['abc\0', 'abc\ud83d']) {
+  for (const text of ['abc\0', 'abc\ud83d', `abc${'\u0301\u0323'.repeat(32_000)}`]) {
     assert.match(getFirstMessage(titleSchema, text), /character that cannot be saved/);
   }
 });
