@@ -1,35 +1,93 @@
 import {
   computeDistanceM,
-  EARTH_RADIUS_M,
-  toRadians,
+  NEARBY_LIMITS,
+  type Coordinates,
+  type MediaKind,
   type NearbyMemory,
   type NearbyQuery,
 } from '@thenabouts/domain';
 
 import type { Database } from '../database/database';
+import { computePlanarRadius, projectPosition } from './nearbyProjection';
 
-const NEARBY_STATEMENT = `
-  select id, title, lat, lng, place_label as "placeLabel", era_year as "eraYear",
-    media_kinds as "mediaKinds"
-  from memories
-  where status = 'active' and position <@ cube_enlarge($1::cube, $2, 3)
-  order by position <-> $1::cube
-  limit $3`;
+/** Order in the plane differs so little from true order that this many extra rows cover it. */
+const EXTRA_CANDIDATE_COUNT = 2;
+const COLUMNS = 'id, title, lat, lng, place_label, era_year, media_kinds';
 
-/** The nearest active memories within `radiusM`, by haversine distance. */
+type NearbyRow = [string, string, number, number, string | null, number | null, MediaKind[]];
+
+/** The constant inner limit lets PostgreSQL reuse one plan for every request. */
+const NEAREST_IN_PLANE = {
+  name: 'listMemoriesNearestInPlane',
+  text: `
+    select ${COLUMNS}
+    from (
+      select ${COLUMNS}, position <-> point($1, $2) as planar_distance
+      from memories
+      where status = 'active'
+      order by planar_distance
+      limit ${NEARBY_LIMITS.maxCount + EXTRA_CANDIDATE_COUNT}
+    ) as candidates
+    order by planar_distance
+    limit $3`,
+};
+
+const NEAREST_IN_CIRCLE = {
+  name: 'listMemoriesNearestInCircle',
+  text: `
+    select ${COLUMNS}
+    from memories
+    where status = 'active' and position <@ circle(point($1, $2), $3)
+    order by sind((lat - $4) / 2) ^ 2 + cosd(lat) * cosd($4) * sind((lng - $5) / 2) ^ 2
+    limit $6`,
+};
+
+async function selectMemories(
+  database: Database,
+  { name, text }: { name: string; text: string },
+  values: number[],
+  center: Coordinates,
+): Promise<NearbyMemory[]> {
+  const { rows } = await database.pool.query<NearbyRow>({ name, text, values, rowMode: 'array' });
+  return rows.map(([id, title, lat, lng, placeLabel, eraYear, mediaKinds]) => {
+    const distanceM = computeDistanceM(center, { lat, lng });
+    return { id, title, lat, lng, placeLabel, eraYear, mediaKinds, distanceM };
+  });
+}
+
+function keepNearest(memories: NearbyMemory[], { radiusM, limit }: NearbyQuery): NearbyMemory[] {
+  return memories
+    .filter(({ distanceM }) => distanceM <= radiusM)
+    .sort((left, right) => left.distanceM - right.distanceM)
+    .slice(0, limit);
+}
+
+/**
+ * The nearest active memories within `radiusM`, by haversine distance. The nearest ones in the plane
+ * are the answer if they reach beyond the circle that holds every contender. Otherwise, as with
+ * many memories at one spot, a second statement orders all memories in that circle.
+ */
 export async function listNearbyMemories(
   database: Database,
   query: NearbyQuery,
 ): Promise<NearbyMemory[]> {
-  const lat = toRadians(query.lat);
-  const lng = toRadians(query.lng);
-  const position = [Math.cos(lat) * Math.cos(lng), Math.cos(lat) * Math.sin(lng), Math.sin(lat)];
-  const { rows } = await database.pool.query<Omit<NearbyMemory, 'distanceM'>>({
-    name: 'listNearbyMemories',
-    text: NEARBY_STATEMENT,
-    values: [position.map((axis) => axis * EARTH_RADIUS_M).join(), query.radiusM, query.limit],
-  });
-  return rows
-    .map((row) => ({ ...row, distanceM: computeDistanceM(query, row) }))
-    .filter(({ distanceM }) => distanceM <= query.radiusM);
+  const { lat, lng, radiusM, limit } = query;
+  const { x, y } = projectPosition(query);
+  const candidateCount = limit + EXTRA_CANDIDATE_COUNT;
+  const candidates = await selectMemories(
+    database,
+    NEAREST_IN_PLANE,
+    [x, y, candidateCount],
+    query,
+  );
+  const nearest = keepNearest(candidates, query);
+  const lastCandidate = candidates[candidateCount - 1];
+  if (!lastCandidate) return nearest;
+
+  const planarRadius = computePlanarRadius(query, nearest[limit - 1]?.distanceM ?? radiusM);
+  const lastPosition = projectPosition(lastCandidate);
+  if (Math.hypot(lastPosition.x - x, lastPosition.y - y) > planarRadius) return nearest;
+
+  const values = [x, y, planarRadius, lat, lng, limit];
+  return keepNearest(await selectMemories(database, NEAREST_IN_CIRCLE, values, query), query);
 }

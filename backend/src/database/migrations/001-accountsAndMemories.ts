@@ -2,8 +2,6 @@ import { sql, type Kysely } from 'kysely';
 
 export async function up(database: Kysely<unknown>): Promise<void> {
   await sql`
-    create extension if not exists cube;
-
     create table profiles (
       id uuid primary key default gen_random_uuid(),
       email text not null unique,
@@ -45,12 +43,11 @@ export async function up(database: Kysely<unknown>): Promise<void> {
       title text not null,
       place_label text,
       media_kinds text[] not null,
-      -- x, y, z in metres on the sphere. Chord order equals haversine order everywhere.
-      position cube not null generated always as (cube(array[
-        6371008.8 * cos(radians(lat)) * cos(radians(lng)),
-        6371008.8 * cos(radians(lat)) * sin(radians(lng)),
-        6371008.8 * sin(radians(lat))
-      ])) stored,
+      -- The same formula as projectPosition in memories/nearbyProjection.ts.
+      position point not null generated always as (point(
+        6371008.8 * tan(radians(45 - abs(lat) / 2)) * cos(radians(lng)),
+        6371008.8 * tan(radians(45 - abs(lat) / 2)) * sin(radians(lng))
+      )) stored,
       revision bigint not null default nextval('memory_revisions'),
       created_at timestamptz(3) not null,
       updated_at timestamptz(3) not null,
