@@ -5,6 +5,24 @@ import { chromium } from 'playwright-core';
 
 const EXECUTABLE_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
 
+const DISABLED_FEATURES = [
+  // Chromium would load its address bar's pages for each context, which costs more than the app.
+  'WebUIOmniboxPopup',
+  'WebUIOmniboxAimPopup',
+  'SpareRendererForSitePerProcess',
+  // This list replaces Playwright's own, so it repeats what affects input, shutdown or the network.
+  'AimEnabled',
+  'AvoidUnnecessaryBeforeUnloadCheckSync',
+  'DestroyProfileOnBrowserClose',
+  'HttpsUpgrades',
+  'LensOverlay',
+  'MediaRouter',
+  'NetworkTimeServiceQuerying',
+  'OptimizationHints',
+  'PaintHolding',
+  'PreconnectToSearch',
+];
+
 function findChromium() {
   const directories = (process.env.PATH ?? '').split(path.delimiter);
   const executablePath = EXECUTABLE_NAMES.flatMap((name) =>
@@ -19,7 +37,10 @@ function findChromium() {
 export function launchChromium() {
   return chromium.launch({
     executablePath: findChromium(),
-    // A phone lets an app start playback without a tap.
-    args: ['--autoplay-policy=no-user-gesture-required'],
+    args: [
+      // A phone lets an app start playback without a tap.
+      '--autoplay-policy=no-user-gesture-required',
+      `--disable-features=${DISABLED_FEATURES.join()}`,
+    ],
   });
 }
