@@ -32,13 +32,15 @@ const NEAREST_IN_PLANE = {
     limit $3`,
 };
 
+/** Orders by the haversine. Adding a full turn keeps a tiny angle from an underflow error. */
 const NEAREST_IN_CIRCLE = {
   name: 'listMemoriesNearestInCircle',
   text: `
     select ${COLUMNS}
     from memories
     where status = 'active' and position <@ circle(point($1, $2), $3)
-    order by sind((lat - $4) / 2) ^ 2 + cosd(lat) * cosd($4) * sind((lng - $5) / 2) ^ 2
+    order by
+      sind((lat - $4 + 360) / 2) ^ 2 + cosd(lat) * cosd($4) * sind((lng - $5 + 360) / 2) ^ 2
     limit $6`,
 };
 

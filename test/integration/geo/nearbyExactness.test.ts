@@ -33,6 +33,7 @@ const positions = [
   ),
   ...Array.from({ length: 600 }, () => offsetRandomly(RING_CENTER, random(39_990, 40_010))),
   ...Array(300).fill(SHARED_SPOT),
+  ...[0, 5e-324, -5e-324, 1e-310, 1e-200, 1e-160].map((angle) => ({ lat: angle, lng: angle })),
 ];
 
 const backend = await startTestBackend();
@@ -46,6 +47,7 @@ async function assertExactReply(query) {
 
 for (const [name, center] of Object.entries({
   ...CENTERS,
+  'angles that underflow when squared': { lat: 1e-315, lng: 1e-315 },
   'the centre of a ring': RING_CENTER,
   'many memories at one spot': SHARED_SPOT,
   'an empty place that mirrors that spot': { ...SHARED_SPOT, lat: -SHARED_SPOT.lat },

@@ -43,10 +43,11 @@ export async function up(database: Kysely<unknown>): Promise<void> {
       title text not null,
       place_label text,
       media_kinds text[] not null,
-      -- The same formula as projectPosition in memories/nearbyProjection.ts.
+      -- The same formula as projectPosition in memories/nearbyProjection.ts. Adding a full turn
+      -- rounds a tiny angle to 0, where PostgreSQL would raise an underflow error.
       position point not null generated always as (point(
-        6371008.8 * tan(radians(45 - abs(lat) / 2)) * cos(radians(lng)),
-        6371008.8 * tan(radians(45 - abs(lat) / 2)) * sin(radians(lng))
+        6371008.8 * tan(radians((90 - abs(lat)) / 2)) * cos(radians(lng + 360)),
+        6371008.8 * tan(radians((90 - abs(lat)) / 2)) * sin(radians(lng + 360))
       )) stored,
       revision bigint not null default nextval('memory_revisions'),
       created_at timestamptz(3) not null,
