@@ -17,6 +17,9 @@ import { defineStyles } from '@/hooks/usePalette';
 const THUMB_SIZE = 20;
 const TRACK_HEIGHT = 4;
 const STEP = 0.1;
+/** Below the carousel's threshold: the gesture that activates first cancels the other. */
+const DRAG_SLOP = 2;
+const MAX_TAP_DURATION_MS = 5000;
 const ACCESSIBILITY_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 /** By accessibility action and by key. */
 const STEP_DIRECTIONS: Record<string, number> = {
@@ -69,7 +72,7 @@ export function TrackSlider({
   };
   const pan = Gesture.Pan()
     .enabled(!isDisabled)
-    .minDistance(0)
+    .activeOffsetX([-DRAG_SLOP, DRAG_SLOP])
     .onStart(() => isDragging.set(true))
     .onUpdate(({ x }) => {
       const nextValue = moveThumb(x);
@@ -81,6 +84,8 @@ export function TrackSlider({
     });
   const tap = Gesture.Tap()
     .enabled(!isDisabled)
+    .maxDuration(MAX_TAP_DURATION_MS)
+    .maxDistance(THUMB_SIZE)
     .onStart(({ x }) => scheduleOnRN(onCommit, moveThumb(x)));
 
   function applyStep(command: string) {
