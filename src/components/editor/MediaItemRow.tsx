@@ -33,7 +33,7 @@ export function MediaItemRow({ draft, item, index, onRemove }: MediaItemRowProps
     upload?.itemId === item.id ? upload.fraction : null,
   );
   const state = getItemState(draft, item, syncFailure);
-  const isAwaitingConnection = syncFailure?.isTransient && item.failure?.isTransient !== false;
+  const isAwaitingConnection = !item.failure && syncFailure?.isTransient;
   const { kind, durationSec, textContent } = item;
   const noun = MEDIA_KIND_NOUNS[kind];
 

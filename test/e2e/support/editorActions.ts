@@ -1,3 +1,6 @@
+import { createJpeg } from '../../support/memoryActions';
+import { waitUntil } from '../../support/waitUntil';
+
 const FIELD_LABELS = { title: 'Title', story: 'Story', year: 'Year', authorName: 'Author name' };
 const SOURCE_BUTTON_NAMES = {
   library: 'Add photo or video from library',
@@ -57,6 +60,16 @@ export async function editOwnMemory(page, title) {
 /** `fields` has any of title, story, year and authorName. */
 export async function fillMemory(page, fields) {
   for (const [name, value] of Object.entries(fields)) await getEditorField(page, name).fill(value);
+}
+
+/** A generated JPEG for `attachFile`. */
+export async function createPhotoPayload(options = {}) {
+  return { name: 'photo.jpg', mimeType: 'image/jpeg', buffer: await createJpeg(options) };
+}
+
+/** Polls the API until one of the client's memories satisfies `predicate`, and returns it. */
+export function waitForOwnMemory(client, predicate = Boolean) {
+  return waitUntil(async () => (await client.get('/me/memories')).body.find(predicate));
 }
 
 /** `files` is a path, a `{ name, mimeType, buffer }`, or an array of either. */

@@ -5,7 +5,7 @@ import { setImmediate as flushPromises } from 'node:timers/promises';
 import { isSubmitted } from '@thenabouts/domain';
 import fc from 'fast-check';
 
-import { MAX_REQUEST_DELAY_MS } from '../../../src/services/drafts/draftEdits';
+import { MAX_REQUEST_DELAY_MS } from '@/services/drafts/draftEdits';
 import {
   createTestPhone,
   enableMockTimers,

@@ -12,7 +12,7 @@ import {
   memoryUpdateSchema,
 } from '@thenabouts/domain';
 
-import { ApiError } from '../../../src/services/api/apiError';
+import { ApiError } from '@/services/api/apiError';
 import { buildMediaItem } from '../../fakes/fixedMemories';
 
 export function createRefusal(code, message = code) {

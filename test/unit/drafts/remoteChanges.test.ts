@@ -3,8 +3,8 @@ import { mock, test } from 'node:test';
 
 import { MAX_MEDIA_ITEM_COUNT } from '@thenabouts/domain';
 
-import { UNCHANGED_REJECTION_MESSAGE } from '../../../src/services/drafts/draftStatus';
-import { MAX_RETRY_DELAY_MS } from '../../../src/services/drafts/syncEngine';
+import { UNCHANGED_REJECTION_MESSAGE } from '@/services/drafts/draftStatus';
+import { MAX_RETRY_DELAY_MS } from '@/services/drafts/syncEngine';
 import { createTestPhone, enableMockTimers, interceptRequests, STORY } from './testPhone';
 
 enableMockTimers();

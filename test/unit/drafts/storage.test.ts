@@ -9,8 +9,8 @@ import {
   MEDIA_COUNT_MESSAGE,
 } from '@thenabouts/domain';
 
-import { IMPORT_FAILURE_MESSAGE } from '../../../src/services/drafts/importPickedFile';
-import { listOwnMemories } from '../../../src/services/drafts/ownMemoryList';
+import { IMPORT_FAILURE_MESSAGE } from '@/services/drafts/importPickedFile';
+import { listOwnMemories } from '@/services/drafts/ownMemoryList';
 import { createTestPhone, enableMockTimers, OTHER_PROFILE_ID, OWNER_ID, PHOTO } from './testPhone';
 
 enableMockTimers();

@@ -1,9 +1,9 @@
 import assert from 'node:assert/strict';
 import { mock, test } from 'node:test';
 
-import { MISSING_FILE_MESSAGE } from '../../../src/services/drafts/itemUploader';
-import { MAX_AUTOMATIC_ATTEMPT_COUNT } from '../../../src/services/drafts/planSyncSteps';
-import { MAX_RETRY_DELAY_MS } from '../../../src/services/drafts/syncEngine';
+import { MISSING_FILE_MESSAGE } from '@/services/drafts/itemUploader';
+import { MAX_AUTOMATIC_ATTEMPT_COUNT } from '@/services/drafts/planSyncSteps';
+import { MAX_RETRY_DELAY_MS } from '@/services/drafts/syncEngine';
 import { createRefusal } from './modelServer';
 import {
   createTestPhone,

@@ -2,11 +2,11 @@ import { randomUUID } from 'node:crypto';
 import { afterEach, beforeEach, mock } from 'node:test';
 import { setImmediate as flushPromises } from 'node:timers/promises';
 
-import { ApiError, createNetworkError } from '../../../src/services/api/apiError';
-import { createDraftService } from '../../../src/services/drafts/draftService';
-import { getSyncState, listMissingSteps } from '../../../src/services/drafts/draftStatus';
-import { SYNC_DEBOUNCE_MS } from '../../../src/services/drafts/syncEngine';
-import { createDraftStore } from '../../../src/stores/draftStore';
+import { ApiError, createNetworkError } from '@/services/api/apiError';
+import { createDraftService } from '@/services/drafts/draftService';
+import { getSyncState, listMissingSteps } from '@/services/drafts/draftStatus';
+import { SYNC_DEBOUNCE_MS } from '@/services/drafts/syncEngine';
+import { createDraftStore } from '@/stores/draftStore';
 import { createModelServer } from './modelServer';
 
 export const OWNER_ID = '11111111-1111-4111-8111-111111111111';
