@@ -13,6 +13,7 @@ import { FontScaleCapContext } from '@/contexts/AppearanceContext';
 import { useRuntime } from '@/contexts/RuntimeContext';
 import { useCameraAccess } from '@/hooks/camera/useCameraAccess';
 import { useHeadingSensors } from '@/hooks/camera/useHeadingSensors';
+import { useSuspendWarmUpOnUnmount } from '@/hooks/camera/useHeadingWarmUp';
 import { useOverlayInsets } from '@/hooks/camera/useOverlayInsets';
 import { useSightings } from '@/hooks/camera/useSightings';
 import { useDeviceState } from '@/hooks/useAppStores';
@@ -27,9 +28,11 @@ export function CameraScreen({ route, navigation }: RootScreenProps<'Camera'>) {
   const [viewport, setViewport] = useState<Viewport | null>(null);
 
   const isFocused = useIsFocused();
-  const isActive = useDeviceState((state) => state.isForeground) && isFocused;
+  const isForeground = useDeviceState((state) => state.isForeground);
   const cameraAccess = useCameraAccess();
+  const isActive = isFocused && isForeground && cameraAccess.status === 'granted';
   useHeadingSensors(isActive);
+  useSuspendWarmUpOnUnmount();
   useEffect(() => {
     if (isActive) return lifecycle.keepScreenAwake();
   }, [isActive, lifecycle]);
@@ -65,10 +68,7 @@ export function CameraScreen({ route, navigation }: RootScreenProps<'Camera'>) {
     <HudScope>
       <View style={styles.screen} onLayout={handleLayout} testID="camera-screen">
         {isFocused && <StatusBar style="light" />}
-        <CameraBackdrop
-          isCameraRunning={isActive && cameraAccess.status === 'granted'}
-          onCameraError={cameraAccess.reportFailure}
-        />
+        <CameraBackdrop isCameraRunning={isActive} onCameraError={cameraAccess.reportFailure} />
         <RoundButton
           icon="chevron-back"
           label="Back to map"

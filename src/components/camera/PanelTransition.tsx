@@ -45,12 +45,12 @@ export function PanelTransition({ markerBearingDeg, viewport, children }: PanelT
   }));
 
   return (
-    <Animated.View style={[styles.layer, animatedStyle]} testID="panel-transition">
+    <Animated.View
+      pointerEvents="box-none"
+      style={[StyleSheet.absoluteFill, animatedStyle]}
+      testID="panel-transition"
+    >
       {children}
     </Animated.View>
   );
 }
-
-const styles = StyleSheet.create({
-  layer: { position: 'absolute', inset: 0, pointerEvents: 'box-none' },
-});

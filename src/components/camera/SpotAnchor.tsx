@@ -47,7 +47,11 @@ export function SpotAnchor({
   const top = (viewport.height - height) / 2;
 
   return (
-    <Animated.View style={[styles.anchor, { left, top, width, height }, animatedStyle]}>
+    // Reanimated inlines styles on the web, where 'box-none' works only as a prop.
+    <Animated.View
+      pointerEvents="box-none"
+      style={[styles.anchor, { left, top, width, height }, animatedStyle]}
+    >
       {children}
     </Animated.View>
   );
@@ -58,7 +62,6 @@ const styles = StyleSheet.create({
     position: 'absolute',
     alignItems: 'center',
     justifyContent: 'center',
-    pointerEvents: 'box-none',
     backfaceVisibility: 'hidden',
   },
 });

@@ -10,6 +10,8 @@ import { watchHeading, type HeadingState } from './watchHeading';
 const IDLE_STATE: HeadingState = { pose: null, compassStatus: 'starting' };
 
 interface HeadingTrackerState extends HeadingState {
+  /** Set on leaving camera mode, so that the map does not keep the sensors running. */
+  isWarmUpSuspended: boolean;
   /** The sensors run, through one shared filter, until every caller has released them. */
   acquireSensors: (position: Coordinates) => Unsubscribe;
 }
@@ -24,6 +26,7 @@ export function createHeadingTracker(sensors: MotionSensors) {
 
     return {
       ...IDLE_STATE,
+      isWarmUpSuspended: false,
       acquireSensors: (position) => {
         referenceCount += 1;
         stopWatching ??= watchHeading(sensors, computeGeomagneticField(position, new Date()), set);
