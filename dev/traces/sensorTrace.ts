@@ -69,23 +69,27 @@ function validateHeader(columns: string[]): string[] {
 }
 
 export function readTrace(filePath: string): TraceRow[] {
-  const rows = parse<Record<string, string>>(readFileSync(filePath), {
+  return parse<Record<string, string>>(readFileSync(filePath), {
     bom: true,
     columns: validateHeader,
     skip_empty_lines: true,
     trim: true,
   }).map((record, index) => parseRow(record, index + 1));
-
-  const unorderedIndex = rows.findIndex(
-    ({ sample }, index) => sample.timestampS <= (rows[index - 1]?.sample.timestampS ?? -Infinity),
-  );
-  if (unorderedIndex >= 0)
-    throw new Error(`Data row ${unorderedIndex + 1}: timeS does not increase.`);
-  return rows;
 }
 
-/** The azimuth that camera mode would use at each row, from a fresh heading filter. */
+/**
+ * The azimuth that camera mode would use at each row, from a fresh heading filter. As on a phone,
+ * a sample whose timestamp does not increase leaves the azimuth unchanged.
+ */
 export function replayTrace(rows: readonly TraceRow[]): number[] {
   const estimateHeading = createHeadingFilter(TRACE_SITE_FIELD);
-  return rows.map(({ sample }) => estimateHeading(sample).pose.azimuthDeg);
+  let latestTimestampS = -Infinity;
+  let azimuthDeg = 0;
+  return rows.map(({ sample }) => {
+    if (sample.timestampS > latestTimestampS) {
+      latestTimestampS = sample.timestampS;
+      azimuthDeg = estimateHeading(sample).pose.azimuthDeg;
+    }
+    return azimuthDeg;
+  });
 }

@@ -2,8 +2,9 @@ import { readdirSync } from 'node:fs';
 
 import { normalizeSignedAngleDeg } from '@thenabouts/domain';
 
+import { computeCameraPose } from '@/services/heading/cameraPose';
+
 import { readTrace, TRACE_SITE_FIELD } from '../../../dev/traces/sensorTrace';
-import { computeCameraPose } from '../../../src/services/heading/cameraPose';
 import { computeMean } from '../../benchmark/report';
 import { resolveTestDataPath } from '../testData';
 
