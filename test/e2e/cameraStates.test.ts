@@ -117,12 +117,13 @@ test('a memory that is withdrawn after it was prefetched is never shown', async 
   await prefetchResponse;
   await deactivateMemory(memory);
 
-  const heldRoutes = [];
-  await page.route(memoryUrl, (route) => heldRoutes.push(route));
+  let releaseRequests;
+  const release = new Promise((resolve) => (releaseRequests = resolve));
+  await page.route(memoryUrl, (route) => release.then(() => route.continue()));
   await turnTo(90);
   await getText('Opening the memory…').waitFor();
   assert.equal(await panel.count(), 0);
-  await (await waitUntil(() => heldRoutes[0])).continue();
+  releaseRequests();
   await getText(WITHDRAWN_TITLE).waitFor();
   await getButton('Find another').click();
   await page.getByText('No memories near you yet').waitFor();

@@ -22,7 +22,7 @@ const TURN_WEIGHT_S_PER_DEG = 0.2;
 const DEVIATION_SCALE_UT = 5;
 const DEVIATION_EXPONENT = 3;
 /** Buildings shield the field: they weaken it by up to this fraction and hardly turn it. */
-const MAX_ATTENUATION = 0.2;
+const MAX_ATTENUATION = 0.25;
 /** A field that differs from its mean over this time has a source nearby, whatever its strength. */
 const FIELD_MEAN_TIME_CONSTANT_S = 0.5;
 
