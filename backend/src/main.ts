@@ -4,12 +4,12 @@ import { systemClock } from './dependencies';
 import { createGeoData } from './geo/geoData';
 import { createSmtpMailer } from './mail/mailer';
 import { openMediaStorage } from './media/mediaStorage';
-import { exitWithError, OperatorError } from './operatorError';
+import { exitWithError } from './operatorError';
 import { parseSettings } from './settings';
 import { startBackend } from './startBackend';
 
 /** Below the app's request timeout, so that a silent database yields a 503 that the user sees. */
-const DATABASE_TIMEOUT_MS = 8000;
+const DATABASE_TIMEOUT_MS = 6000;
 
 function waitForShutdownSignal(): Promise<NodeJS.Signals> {
   // The listeners stay: npm forwards a signal that the whole process group has already received.
@@ -18,9 +18,7 @@ function waitForShutdownSignal(): Promise<NodeJS.Signals> {
 
 async function runBackend(): Promise<void> {
   const settings = parseSettings(process.env);
-  const mediaStorage = await openMediaStorage(settings.MEDIA_DIRECTORY).catch((error: Error) => {
-    throw new OperatorError(`MEDIA_DIRECTORY is not a writable directory: ${error.message}`);
-  });
+  const mediaStorage = await openMediaStorage(settings.MEDIA_DIRECTORY);
   const database = await openDatabase(settings.DATABASE_URL, { timeoutMs: DATABASE_TIMEOUT_MS });
   const { server, stop } = await startBackend(
     {

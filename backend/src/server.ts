@@ -5,6 +5,7 @@ import { registerAuthentication } from './auth/authentication';
 import { authRoutes } from './auth/authRoutes';
 import { profileRoutes } from './auth/profileRoutes';
 import type { Dependencies } from './dependencies';
+import { MINUTE_MS } from './duration';
 import { geoRoutes } from './geo/geoRoutes';
 import { registerBodyParsers } from './http/bodyParsers';
 import { registerDefaultHeaders } from './http/defaultHeaders';
@@ -22,8 +23,10 @@ import { reportRoutes } from './moderation/reportRoutes';
 
 /** Twice the longest valid body: a story of astral characters, each written as two JSON escapes. */
 const MAX_JSON_BODY_BYTES = 128 * 1024;
+/** Ends an upload whose phone lost its connection without closing it. */
+const SOCKET_IDLE_TIMEOUT_MS = 5 * MINUTE_MS;
 
-const ROUTE_PLUGINS = [
+export const ROUTE_PLUGINS = [
   healthRoutes,
   authRoutes,
   profileRoutes,
@@ -44,6 +47,7 @@ export function createServer(dependencies: Dependencies): FastifyInstance {
     logger: buildLoggerOptions(config),
     logController: new LogController({ disableRequestLogging: true }),
     trustProxy: config.trustedProxies.length > 0 && config.trustedProxies,
+    connectionTimeout: SOCKET_IDLE_TIMEOUT_MS,
     bodyLimit: MAX_JSON_BODY_BYTES,
     frameworkErrors: sendErrorReply,
     // Fastify's own 503 has no error code, and the database stays open until the last reply.

@@ -4,7 +4,7 @@ import { errorCodes, type FastifyInstance } from 'fastify';
 
 import { HttpError } from './httpError';
 
-/** Accepts UTF-8 JSON only, and treats an empty body of any content type as absent. */
+/** Accepts UTF-8 JSON only, and treats an empty body of any content type as an empty object. */
 export function registerBodyParsers(server: FastifyInstance): void {
   const parseJson = server.getDefaultJsonParser('error', 'error');
   server.removeAllContentTypeParsers();
@@ -18,6 +18,11 @@ export function registerBodyParsers(server: FastifyInstance): void {
       else done(new HttpError('invalid_input', 'The request must be encoded as UTF-8.'));
     },
   );
+
+  server.addHook('preValidation', (request, _reply, done) => {
+    if (request.body === undefined) request.body = {};
+    done();
+  });
 
   server.addContentTypeParser('*', { parseAs: 'buffer' }, (_request, body, done) => {
     done(body.length === 0 ? null : new errorCodes.FST_ERR_CTP_INVALID_MEDIA_TYPE());

@@ -8,12 +8,12 @@ const STYLES = {
   heading: 'margin:0;font-size:28px;line-height:1.2',
   paragraph: 'margin:16px 0 0',
   inset: 'margin:16px 0 0;padding:16px;border-radius:12px;background:#F4F1EB',
-  label: 'font-size:14px;color:#625A4F',
+  label: 'font-size:14px;color:#5C554B',
   quote: 'font-size:18px;font-weight:600;white-space:pre-wrap',
   code: 'font:700 22px/1.4 ui-monospace,Menlo,Consolas,monospace;-webkit-user-select:all;user-select:all',
   button:
     'display:block;margin:24px 0;padding:14px 16px;border-radius:999px;background:#F5A623;color:#1E1A15;font-size:18px;font-weight:600;text-align:center;text-decoration:none',
-  footer: 'margin:16px 8px 0;font-size:14px;color:#625A4F',
+  footer: 'margin:16px 8px 0;font-size:14px;color:#5C554B',
 };
 
 const DARK_STYLE_SHEET = `@media (prefers-color-scheme: dark) {
@@ -21,7 +21,7 @@ const DARK_STYLE_SHEET = `@media (prefers-color-scheme: dark) {
   .card { background: #222226 !important }
   .inset { background: #121214 !important }
   .brand { color: #FFC161 !important }
-  .label, .footer { color: #B5AFA6 !important }
+  .label, .footer { color: #BCB8B1 !important }
 }`;
 
 export type ContentBlock =

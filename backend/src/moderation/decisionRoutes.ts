@@ -7,11 +7,7 @@ import { serializeMemory } from '../memories/serializeMemory';
 import { decideMemory } from './decideMemory';
 
 const DECISION_ENDPOINTS = [
-  {
-    event: 'activate',
-    summary: 'Activate a pending memory',
-    body: activationRequestSchema.nullish(),
-  },
+  { event: 'activate', summary: 'Activate a pending memory', body: activationRequestSchema },
   { event: 'reject', summary: 'Reject a pending memory', body: rejectionRequestSchema },
   { event: 'deactivate', summary: 'Take an active memory down', body: rejectionRequestSchema },
 ] as const;
