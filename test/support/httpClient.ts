@@ -2,15 +2,18 @@ import assert from 'node:assert/strict';
 
 /**
  * Each method resolves with {status, headers, body}, where `body` is parsed JSON or a Buffer.
- * A plain object is sent as JSON; FormData, a string and a Buffer are sent as they are.
+ * A plain object is sent as JSON; FormData, a string, a Buffer and a stream are sent as they are.
  * `target` is a path or an absolute URL.
  */
 export function createClient(baseUrl, { token, profile, headers: clientHeaders } = {}) {
   async function sendRequest(method, target, body, headers = {}) {
-    const isRaw = typeof body === 'string' || body instanceof FormData || ArrayBuffer.isView(body);
+    const isRaw =
+      typeof body === 'string' ||
+      [FormData, Uint8Array, ReadableStream].some((type) => body instanceof type);
     const isJson = body !== undefined && !isRaw;
     const response = await fetch(target.startsWith('/') ? baseUrl + target : target, {
       method,
+      duplex: 'half',
       body: isJson ? JSON.stringify(body) : body,
       headers: {
         ...(token && { authorization: `Bearer ${token}` }),

@@ -12,6 +12,16 @@ export const MEMORY_CONTENT = {
 };
 export const REJECT_REASON = 'The pin is not at the spot in the story.';
 
+/** Returns a client for each role, with new profiles. */
+export async function signInRoles({ signIn, visitor }) {
+  const [owner, otherUser, moderator] = await Promise.all([
+    signIn(),
+    signIn(),
+    signIn({ isModerator: true, displayName: 'Ingrid' }),
+  ]);
+  return { owner, otherUser, moderator, visitor };
+}
+
 export function createDraft(owner, { id = randomUUID(), ...content } = {}) {
   return expectSuccess(owner.post(`/memories/${id}`, { ...MEMORY_CONTENT, ...content }));
 }
@@ -37,14 +47,19 @@ export async function createMemoryInStatus(clients, status, { media = [], ...con
   return advanceDraft(clients, id, status);
 }
 
-/** Sends one media item and resolves with the reply. `file` is a Buffer or a Blob. */
-export function uploadMedia(client, memoryId, { file, fileName = 'upload', ...fields }) {
+/** `file` is a Buffer or a Blob. */
+export function buildUploadForm({ file, fileName = 'upload', ...fields }) {
   const form = new FormData();
   for (const [name, value] of Object.entries({ id: randomUUID(), ...fields })) {
     form.append(name, String(value));
   }
   if (file) form.append('file', new Blob([file]), fileName);
-  return client.post(`/memories/${memoryId}/media`, form);
+  return form;
+}
+
+/** Sends one media item and resolves with the reply. */
+export function uploadMedia(client, memoryId, item) {
+  return client.post(`/memories/${memoryId}/media`, buildUploadForm(item));
 }
 
 export function createJpeg({ width = 32, height = 24, background = '#c80' } = {}) {

@@ -17,11 +17,11 @@ import {
  */
 export async function startReplica(
   environment,
-  { config, extendServer, overrideDependencies, port: requestedPort } = {},
+  { config, databaseOptions, extendServer, overrideDependencies, port: requestedPort } = {},
 ) {
   const port = requestedPort ?? (await findFreePort());
   const url = `http://127.0.0.1:${port}`;
-  const database = await openDatabase(environment.databaseUrl);
+  const database = await openDatabase(environment.databaseUrl, databaseOptions);
   environment.addCleanup(() => database.destroy());
   const defaults = {
     database,
@@ -38,9 +38,19 @@ export async function startReplica(
     },
   };
   const dependencies = { ...defaults, ...(await overrideDependencies?.(defaults)) };
-  const backend = await startBackend(dependencies, { host: '127.0.0.1', port, extendServer });
+  const endpoints = [];
+  const backend = await startBackend(dependencies, {
+    host: '127.0.0.1',
+    port,
+    extendServer(server) {
+      server.addHook('onRoute', (route) => {
+        if (route.method !== 'HEAD') endpoints.push(`${route.method} ${route.url}`);
+      });
+      return extendServer?.(server);
+    },
+  });
   environment.addCleanup(backend.stop);
-  return { ...createClientFactory(environment, url), ...backend, dependencies };
+  return { ...createClientFactory(environment, url), ...backend, dependencies, endpoints };
 }
 
 /** One replica on an environment of its own, with the fields of both. `stop()` removes it all. */

@@ -5,16 +5,17 @@ import {
   resolveConnectionConfig,
 } from '../../backend/src/database/connectionConfig';
 import { createDatabaseIfMissing, executeStatement } from '../../backend/src/database/openDatabase';
+import { waitUntil } from './waitUntil';
 
 /** Returns `databaseUrl` with another database name. The host may be empty, as for a socket. */
 export function replaceDatabaseName(databaseUrl, name) {
   return databaseUrl.replace(/^(\w+:\/\/[^/?]*)[^?]*/, `$1/${name}`);
 }
 
-/** Creates an empty, unmigrated database on the server that `DATABASE_URL` names. */
-export async function createTestDatabase() {
+/** Creates an empty, unmigrated database, by default on the server that `DATABASE_URL` names. */
+export async function createTestDatabase(serverUrl = getDatabaseUrl()) {
   const name = `thenabouts_test_${randomBytes(6).toString('hex')}`;
-  const url = replaceDatabaseName(getDatabaseUrl(), name);
+  const url = replaceDatabaseName(serverUrl, name);
   await createDatabaseIfMissing(url);
   const maintenanceConfig = { ...resolveConnectionConfig(url), database: 'postgres' };
   return {
@@ -30,4 +31,15 @@ export async function createTestDatabase() {
       await executeStatement(maintenanceConfig, `drop database if exists ${name}`);
     },
   };
+}
+
+/** Resolves when `queryCount` statements on `memories` or `profiles` are waiting for a lock. */
+export function waitForBlockedQueries(database, queryCount) {
+  return waitUntil(async () => {
+    const { rowCount } = await database.pool.query(
+      `select from pg_stat_activity where datname = current_database()
+       and wait_event_type = 'Lock' and query ~ '"(memories|profiles)"'`,
+    );
+    return rowCount >= queryCount;
+  });
 }

@@ -29,8 +29,8 @@ function createTestClock() {
  * and a clock. `restore({databaseUrl, mediaDirectory})` fills them before the migrations run.
  * `destroy()` also stops every backend that was started on it.
  */
-export async function createTestEnvironment({ restore } = {}) {
-  const testDatabase = await createTestDatabase();
+export async function createTestEnvironment({ restore, serverUrl } = {}) {
+  const testDatabase = await createTestDatabase(serverUrl);
   const cleanups = [testDatabase.drop];
   async function destroy() {
     while (cleanups.length > 0) await cleanups.pop()();
