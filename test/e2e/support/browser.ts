@@ -6,7 +6,7 @@ import { chromium } from 'playwright-core';
 const EXECUTABLE_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
 
 const DISABLED_FEATURES = [
-  // Chromium would load its address bar's pages for each context, which costs more than the app.
+  // Chromium would load its address bar's pages for each context, a third of a page's CPU time.
   'WebUIOmniboxPopup',
   'WebUIOmniboxAimPopup',
   'SpareRendererForSitePerProcess',
