@@ -9,7 +9,7 @@ import { createTrackChild, createTramStopScene } from './scenes/square';
 
 export const FILM_FRAME_RATE_HZ = 12;
 export const FILM_DURATION_SEC = 5;
-const RESOLUTION = { width: 560, height: 420, samplesPerPixel: 2 };
+const RESOLUTION = { width: 512, height: 384, samplesPerPixel: 2 };
 
 /** Yields PNG frames of the tram drawing up to its stop, hand-held and flickering. */
 export async function* renderFilmFrames(): AsyncGenerator<Buffer> {
