@@ -1,8 +1,7 @@
 import { useEffect, useRef } from 'react';
-import { StyleSheet, type ScrollView } from 'react-native';
+import type { ScrollView } from 'react-native';
 
 import { ScreenContent } from '@/components/common';
-import { spacing } from '@/constants/theme';
 import type { AuthorName } from '@/hooks/editor/useAuthorName';
 import { useSyncFailure } from '@/hooks/editor/useDraftState';
 import { useEditorActions } from '@/hooks/editor/useEditorActions';
@@ -34,11 +33,7 @@ export function EditorForm({ draft, authorName }: { draft: Draft; authorName: Au
   return (
     <>
       <SyncStatusLine draft={draft} />
-      <ScreenContent
-        ref={scrollView}
-        keyboardDismissMode="interactive"
-        contentContainerStyle={styles.content}
-      >
+      <ScreenContent ref={scrollView} keyboardDismissMode="interactive">
         <EditorNotices draft={draft} />
         <StoryFields draft={draft} />
         <MediaSection draft={draft} />
@@ -50,5 +45,3 @@ export function EditorForm({ draft, authorName }: { draft: Draft; authorName: Au
     </>
   );
 }
-
-const styles = StyleSheet.create({ content: { paddingTop: spacing.sm } });

@@ -31,7 +31,7 @@ export function StoryFields({ draft: { id, fields } }: { draft: Draft }) {
     <GroupedList isPadded>
       <TextField
         label="Title"
-        placeholder="The bakery on the corner"
+        placeholder="Name this memory"
         lengthLimit={TEXT_LIMITS.title.max}
         enterKeyHint="next"
         submitBehavior="submit"

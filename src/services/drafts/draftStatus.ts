@@ -12,7 +12,8 @@ import { formatCount } from '@/utils/format';
 import { findFieldError, findServerItem, hasUnsentChanges, isSubmittedDraft } from './draftContent';
 import { findTextError, isHeldOnPhone, planSyncSteps } from './planSyncSteps';
 
-export const UNCHANGED_REJECTION_MESSAGE = 'Change something before you submit it again.';
+export const UNCHANGED_REJECTION_MESSAGE =
+  'Change the text, the pin or an item before you submit it again.';
 
 /** The server stores a memory only with a valid title and a spot. */
 function isTooIncompleteToSync({ serverCopy, fields }: Draft): boolean {

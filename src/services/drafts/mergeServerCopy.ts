@@ -79,11 +79,13 @@ export function mergeServerCopy(draft: Draft, memory: Memory): Draft {
     conflictKeys,
     serverCopy: memory,
     // A delayed PATCH applies only at its expected revision; a delayed upload, until the item exists.
-    sentValues: sentValues.filter(isUnexpired).filter(({ key }) =>
-      key in remoteValues
-        ? memory.revision === serverCopy?.revision
-        : items.some(({ id }) => id === key),
-    ),
+    sentValues: sentValues
+      .filter(isUnexpired)
+      .filter(({ key }) =>
+        key in remoteValues
+          ? memory.revision === serverCopy?.revision
+          : items.some(({ id }) => id === key),
+      ),
     approvedStatus: isApproved ? approvedStatus : null,
   };
 }

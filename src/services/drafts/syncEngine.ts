@@ -65,7 +65,8 @@ export function createSyncEngine(
     const needsRetry =
       state.getState().syncFailures[id]?.isTransient ||
       draft?.items.some(isAwaitingRetry) ||
-      draft?.removedItems.some(isUnexpired) || draft?.sentValues.some(isUnexpired);
+      draft?.removedItems.some(isUnexpired) ||
+      draft?.sentValues.some(isUnexpired);
     if (!draft || !needsRetry || !isOnline()) return void retryCounts.delete(id);
     if (timers.has(id)) return;
     const retryCount = retryCounts.get(id) ?? 0;

@@ -90,6 +90,11 @@ export function createModelServer() {
         const { media } = getMemory(id);
         const { textContent = null, ...fields } = mediaUploadFieldsSchema.parse(upload);
         const item = buildMediaItem({ memoryId: id, textContent, ...fields });
+        if (upload.file)
+          Object.assign(item, {
+            url: `https://example.org/media/${item.id}`,
+            mimeType: upload.file.type,
+          });
         if (!media.some((stored) => stored.id === item.id)) {
           editMemory(id, { media: [...media, item].sort((a, b) => a.sortOrder - b.sortOrder) });
         }
