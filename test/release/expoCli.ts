@@ -1,9 +1,6 @@
 import { execFile } from 'node:child_process';
 import { createRequire } from 'node:module';
-import { fileURLToPath } from 'node:url';
 import { promisify } from 'node:util';
-
-export const PROJECT_DIRECTORY = fileURLToPath(new URL('../..', import.meta.url));
 
 const EXPO_CLI_PATH = createRequire(import.meta.url).resolve('expo/bin/cli');
 

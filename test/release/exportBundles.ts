@@ -4,7 +4,8 @@ import { join } from 'node:path';
 
 import { BYTES_PER_MB } from '@thenabouts/domain';
 
-import { PROJECT_DIRECTORY, runExpoCli } from './expoCli';
+import { PROJECT_ROOT } from '../support/backendProcess';
+import { runExpoCli } from './expoCli';
 
 export const MAX_BUNDLE_SIZE_MB = 6;
 
@@ -50,7 +51,7 @@ export async function exportBundles(): Promise<BundleSummary[]> {
         '--output-dir',
         outputDirectory,
       ],
-      PROJECT_DIRECTORY,
+      PROJECT_ROOT,
     );
     return await Promise.all(
       PLATFORMS.map((platform) => summarizeBundle(outputDirectory, platform)),

@@ -9,7 +9,8 @@ import { buildSignInDeepLink } from '@thenabouts/domain';
 
 import { themes } from '@/constants/theme';
 
-import { PROJECT_DIRECTORY, runExpoCli } from './expoCli';
+import { PROJECT_ROOT } from '../support/backendProcess';
+import { runExpoCli } from './expoCli';
 
 const requireModule = createRequire(import.meta.url);
 const plist = requireModule('@expo/plist').default;
@@ -34,9 +35,9 @@ function listPermissions({ isBlocked }) {
 before(async () => {
   directory = await mkdtemp(join(tmpdir(), 'thenabouts-prebuild-'));
   for (const name of PROJECT_FILES) {
-    await cp(join(PROJECT_DIRECTORY, name), join(directory, name), { recursive: true });
+    await cp(join(PROJECT_ROOT, name), join(directory, name), { recursive: true });
   }
-  await symlink(join(PROJECT_DIRECTORY, 'node_modules'), join(directory, 'node_modules'));
+  await symlink(join(PROJECT_ROOT, 'node_modules'), join(directory, 'node_modules'));
   await runExpoCli(['prebuild', '--no-install'], directory);
 
   manifest = await AndroidConfig.Manifest.readAndroidManifestAsync(
