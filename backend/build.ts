@@ -12,6 +12,7 @@ await build({
   entryPoints: ['src/main.ts', 'src/media/processing/mediaWorker.ts'],
   entryNames: '[name]',
   outdir: OUTPUT_DIRECTORY,
+  tsconfig: 'tsconfig.json',
   bundle: true,
   platform: 'node',
   target: 'node20',
