@@ -41,23 +41,3 @@ export function createExtractBuilder(origin = { lat: 48, lng: 11 }) {
       }),
   };
 }
-
-/** A square grid of streets around the origin, with one way and one bend for each side of a block. */
-export function buildGridCity({ blockCount, blockSizeM = 100, origin, getStreetName }) {
-  const builder = createExtractBuilder(origin);
-  const halfCount = Math.round(blockCount / 2);
-  for (let line = -halfCount; line <= halfCount; line++) {
-    for (let block = -halfCount; block < halfCount; block++) {
-      const points = [0, 0.5, 1].map((fraction) => [
-        (block + fraction) * blockSizeM,
-        line * blockSizeM + (fraction === 0.5 ? 10 * Math.sin(line * 7 + block * 3) : 0),
-      ]);
-      builder.addStreet(getStreetName('Street', line, block), ...points);
-      builder.addStreet(
-        getStreetName('Avenue', line, block),
-        ...points.map((point) => point.toReversed()),
-      );
-    }
-  }
-  return builder;
-}

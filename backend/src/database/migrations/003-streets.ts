@@ -20,6 +20,7 @@ export async function up(database: Kysely<unknown>): Promise<void> {
       words text collate "C" not null,
       search_text text collate "C" not null
     );
+    -- Unlike a B-tree, this index takes a value of any length.
     create index place_names_prefix_index on place_names using spgist (search_text);
     create index place_names_trigram_index on place_names using gin (search_text gin_trgm_ops);
   `.execute(database);
