@@ -17,6 +17,7 @@ import {
   submitMemory,
   waitForUploads,
 } from './support/editorActions';
+import { getPin, returnFromBackground } from './support/mapActions';
 import {
   getButton,
   getReviewScreen,
@@ -26,11 +27,6 @@ import {
 } from './support/reviewActions';
 
 const app = await setUpApp();
-
-async function returnToForeground({ simulator }) {
-  await simulator.setForeground(false);
-  await simulator.setForeground(true);
-}
 
 test('submit, reject, fix, resubmit, activate, reveal, edit, review, report and takedown', async () => {
   const owner = await app.openPage({ role: 'contributor' });
@@ -56,7 +52,7 @@ test('submit, reject, fix, resubmit, activate, reveal, edit, review, report and 
   // Fix and resubmit.
   const [{ id, lat, lng }] = await expectSuccess(owner.client.get('/me/memories'));
   await owner.simulator.jumpToDistance(60, { lat, lng });
-  await returnToForeground(owner);
+  await returnFromBackground(owner.simulator);
   await getOwnMemoryRow(owner.page, 'The ferry').getByText(rejectReason).waitFor();
   await editOwnMemory(owner.page, 'The ferry');
   await getEditorButton(owner.page, 'Move the pin to my position').click();
@@ -81,20 +77,20 @@ test('submit, reject, fix, resubmit, activate, reveal, edit, review, report and 
   await panel.getByText('We crossed here every morning.').waitFor();
 
   // An edit takes it off the map until the second review.
-  await returnToForeground(owner);
+  await returnFromBackground(owner.simulator);
   await getOwnMemoryRow(owner.page, 'The ferry').getByText('Active').waitFor();
   await editOwnMemory(owner.page, 'The ferry');
   await fillMemory(owner.page, { story: 'We crossed here every evening.' });
   await saveChanges(owner.page, { isActive: true });
   await getButton(visitor.page, 'Back to map').click();
-  const marker = visitor.page.getByTestId(`map-marker-${id}`);
+  const marker = getPin(visitor.page, memory);
   await marker.waitFor({ state: 'detached' });
   await openReview(moderator.page, 'The ferry');
   await review.getByLabel('every (removed: morning.) (added: evening.)').waitFor();
   await activateMemory();
 
   // Report.
-  await returnToForeground(visitor);
+  await returnFromBackground(visitor.simulator);
   await revealMemory(visitor, memory);
   await panel.getByText('We crossed here every evening.').waitFor();
   await getButton(panel, 'Report this memory').click();
@@ -108,10 +104,10 @@ test('submit, reject, fix, resubmit, activate, reveal, edit, review, report and 
   const reason = await submitPresetReason(moderator.page, 'Private place', 'Deactivate memory');
   await moderator.page.getByText('No reports').waitFor();
   assert.equal((await app.backend.visitor.get(memory.media[0].url)).status, 404);
-  await returnToForeground(visitor);
+  await returnFromBackground(visitor.simulator);
   await panel.waitFor({ state: 'detached' });
 
-  await returnToForeground(owner);
+  await returnFromBackground(owner.simulator);
   await getOwnMemoryRow(owner.page, 'The ferry').getByText(reason).waitFor();
   await openOwnMemory(owner.page, 'The ferry');
   await owner.page.getByText('Taken off the map by a moderator').waitFor();

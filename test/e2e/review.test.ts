@@ -7,6 +7,7 @@ import { expectSuccess } from '../support/httpClient';
 import { createMemoryInStatus } from '../support/memoryActions';
 import { waitUntil } from '../support/waitUntil';
 import { setUpApp } from './support/app';
+import { getPin, returnFromBackground } from './support/mapActions';
 import {
   getButton,
   getQueueRow,
@@ -122,8 +123,7 @@ test('an edit during a review must be accepted before it can be decided', async 
   await getButton(page, 'Reject').click();
   await page.getByTestId('reason-sheet').getByRole('textbox').fill('Which bridge?');
   await editTitle('The tunnel');
-  await simulator.setForeground(false);
-  await simulator.setForeground(true);
+  await returnFromBackground(simulator);
   await notice.waitFor();
   await page.getByTestId('reason-sheet').waitFor({ state: 'detached' });
   assert.equal(await page.getByRole('button', { name: /^(Activate|Reject)/ }).count(), 0);
@@ -183,7 +183,7 @@ test('a moderator dismisses reports, and takes a memory down from the map', asyn
   await page.getByText('No reports').waitFor();
 
   await page.getByTestId('tab-Map').click();
-  const marker = page.getByTestId(`map-marker-${memory.id}`);
+  const marker = getPin(page, memory);
   await marker.click();
   await getButton(page, 'Open for review').click();
   await getButton(screen, 'Deactivate').waitFor();

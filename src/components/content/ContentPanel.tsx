@@ -49,6 +49,7 @@ export function ContentPanel(props: ContentPanelProps) {
       >
         <PanelHeader
           content={content}
+          isCollapsible={isOverCamera}
           onReport={isOverCamera ? () => setIsReporting(true) : undefined}
           onClose={onClose}
         />

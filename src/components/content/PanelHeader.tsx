@@ -1,66 +1,82 @@
-import { ScrollView, StyleSheet } from 'react-native';
+import { useState } from 'react';
+import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
 
 import { AppText, BlurPanel, RoundButton } from '@/components/common';
 import { spacing } from '@/constants/theme';
 import type { PanelContent } from '@/models/content';
 import { joinDetails } from '@/utils/format';
 
-/** A longer title is set one size smaller, which leaves more height to the media. */
-const LONG_TITLE_LENGTH = 40;
+/** A longer title is set one size smaller, and gains width from stacking the buttons. */
+const LONG_TITLE_LENGTH = 36;
 
 interface PanelHeaderProps {
   content: PanelContent;
+  /** Truncates long text until it is tapped, which leaves more height to the media. */
+  isCollapsible?: boolean;
   onReport?: () => void;
   onClose?: () => void;
 }
 
-/** Nothing is truncated, so a moderator reads all that a visitor can: long text scrolls. */
-export function PanelHeader({ content, onReport, onClose }: PanelHeaderProps) {
+export function PanelHeader({ content, isCollapsible, onReport, onClose }: PanelHeaderProps) {
   const { title, eraYear, placeLabel, authorName } = content;
+  const [isExpanded, setIsExpanded] = useState(false);
+  const limitLines = (count: number) => (isCollapsible && !isExpanded ? count : undefined);
+  const isTitleLong = title.length > LONG_TITLE_LENGTH;
   const eraAndPlace = joinDetails(eraYear, placeLabel);
+
   return (
     <BlurPanel style={styles.header}>
-      <ScrollView nestedScrollEnabled contentContainerStyle={styles.text}>
-        {eraAndPlace ? (
-          <AppText variant="captionStrong" color="accentText">
-            {eraAndPlace}
-          </AppText>
-        ) : null}
-        <AppText
-          role="heading"
-          variant={title.length > LONG_TITLE_LENGTH ? 'bodyStrong' : 'subheading'}
+      <ScrollView nestedScrollEnabled persistentScrollbar indicatorStyle="white">
+        {/* A screen reader speaks truncated text in full, so it needs no button. */}
+        <Pressable
+          accessible={false}
+          onPress={() => setIsExpanded(!isExpanded)}
+          style={styles.text}
         >
-          {title}
-        </AppText>
-        <AppText variant="caption" color="textSecondary">
-          {`Shared by ${authorName}`}
-        </AppText>
+          {eraAndPlace ? (
+            <AppText variant="captionStrong" color="accentText" numberOfLines={limitLines(1)}>
+              {eraAndPlace}
+            </AppText>
+          ) : null}
+          <AppText
+            role="heading"
+            variant={isTitleLong ? 'bodyStrong' : 'subheading'}
+            numberOfLines={limitLines(2)}
+          >
+            {title}
+          </AppText>
+          <AppText variant="caption" color="textSecondary" numberOfLines={limitLines(1)}>
+            {`Shared by ${authorName}`}
+          </AppText>
+        </Pressable>
       </ScrollView>
-      {onReport && (
-        <RoundButton
-          icon="flag-outline"
-          iconColor="textSecondary"
-          label="Report this memory"
-          onPress={onReport}
-          style={[styles.button, styles.report]}
-        />
-      )}
-      {onClose && (
-        <RoundButton
-          icon="close"
-          label="Close memory"
-          onPress={onClose}
-          testID="content-panel-close"
-          style={styles.button}
-        />
-      )}
+      <View style={isTitleLong ? styles.buttonColumn : styles.buttonRow}>
+        {onClose && (
+          <RoundButton
+            icon="close"
+            label="Close memory"
+            onPress={onClose}
+            testID="content-panel-close"
+          />
+        )}
+        {onReport && (
+          <RoundButton
+            icon="flag-outline"
+            iconColor="textSecondary"
+            label="Report this memory"
+            onPress={onReport}
+            style={styles.report}
+          />
+        )}
+      </View>
     </BlurPanel>
   );
 }
 
 const styles = StyleSheet.create({
-  header: { maxHeight: '30%', flexDirection: 'row', paddingEnd: spacing.sm + spacing.xs },
-  text: { paddingVertical: spacing.sm + 2, paddingStart: spacing.md },
-  button: { marginTop: spacing.md },
+  header: { maxHeight: '45%', flexDirection: 'row', paddingEnd: spacing.sm + spacing.xs },
+  text: { paddingVertical: spacing.sm + 2, paddingStart: spacing.md, paddingEnd: spacing.xs },
+  buttonRow: { flexDirection: 'row-reverse', alignItems: 'center' },
+  buttonColumn: { paddingTop: spacing.sm },
   report: { backgroundColor: 'transparent' },
 });

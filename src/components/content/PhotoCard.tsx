@@ -35,6 +35,7 @@ export function PhotoCard({ image, label, viewport, transparency, zoomState }: P
               accessible
               accessibilityLabel={label}
               draggable={false}
+              loading="eager"
               style={styles.photo}
             />
           </Animated.View>

@@ -9,8 +9,10 @@ import { ScrollingText } from './ScrollingText';
 
 const COLLAPSED_HEIGHT_FRACTION = 0.23;
 const MIN_COLLAPSED_HEIGHT = sizes.touchTarget + spacing.lg;
+/** An expanded story that leaves the media less height than this covers them instead. */
+const MIN_MEDIA_HEIGHT = 260;
 
-/** The story under `children`. A long one scrolls, and can be expanded to cover them. */
+/** The story under `children`. A long one scrolls, and can be expanded. */
 export function StoryCard({ story, children }: PropsWithChildren<{ story: string }>) {
   const [size, handleLayout] = useMeasuredSize();
   const [textHeight, setTextHeight] = useState(0);
@@ -19,15 +21,24 @@ export function StoryCard({ story, children }: PropsWithChildren<{ story: string
     MIN_COLLAPSED_HEIGHT,
     (size?.height ?? 0) * COLLAPSED_HEIGHT_FRACTION,
   );
+  const isCovering = isExpanded && (size?.height ?? 0) - textHeight < MIN_MEDIA_HEIGHT;
 
   return (
     <View style={styles.container} onLayout={handleLayout}>
-      <View aria-hidden={isExpanded} style={[styles.media, isExpanded && styles.covered]}>
+      <View
+        aria-hidden={isCovering}
+        collapsable={false}
+        style={[styles.media, isCovering && styles.covered]}
+      >
         {children}
       </View>
-      {isExpanded && <View style={{ height: collapsedHeight }} />}
+      {isCovering && <View style={{ height: collapsedHeight }} />}
       <BlurPanel
-        style={[styles.card, isExpanded ? styles.expanded : { maxHeight: collapsedHeight }]}
+        style={[
+          styles.card,
+          !isExpanded && { maxHeight: collapsedHeight },
+          isCovering && styles.covering,
+        ]}
       >
         <ScrollingText
           text={story}
@@ -53,6 +64,6 @@ const styles = StyleSheet.create({
   media: { flex: 1 },
   covered: { opacity: 0, pointerEvents: 'none' },
   card: { flexDirection: 'row' },
-  expanded: { position: 'absolute', start: 0, end: 0, bottom: 0, maxHeight: '100%' },
+  covering: { position: 'absolute', start: 0, end: 0, bottom: 0, maxHeight: '100%' },
   toggle: { alignSelf: 'flex-end', margin: spacing.sm + spacing.xs, marginStart: 0 },
 });

@@ -20,7 +20,7 @@ function ChangeRow({ label, segments }: ContentChange) {
       <AppText>
         {segments.map(({ kind, text }, index) =>
           kind === 'unchanged' ? (
-            text.replace(/\S$/, '$& ')
+            `${text} `.replace(/\s+/g, ' ')
           ) : (
             <Fragment key={index}>
               <Text style={styles[kind]}>{text.trimEnd()}</Text>{' '}

@@ -20,7 +20,7 @@ export function QueueRow({ memory, nowMs, onPress }: QueueRowProps) {
       subtitle={
         isReported ? memory.reports[0]?.reason : joinDetails(memory.authorName, memory.placeLabel)
       }
-      leading={<Thumbnail media={memory.media} size={64} />}
+      leading={<Thumbnail media={memory.media} />}
       onPress={onPress}
       testID="queue-row"
     >

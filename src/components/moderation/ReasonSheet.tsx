@@ -1,6 +1,6 @@
 import { reasonSchema, TEXT_LIMITS } from '@thenabouts/domain';
-import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { useRef, useState } from 'react';
+import { StyleSheet, View, type TextInput } from 'react-native';
 
 import {
   AppText,
@@ -39,6 +39,7 @@ export function ReasonSheet({
   onSubmit,
   ...sheetProps
 }: ReasonSheetProps) {
+  const field = useRef<TextInput>(null);
   const [reason, setReason] = useState('');
   const [hasTriedSubmit, setHasTriedSubmit] = useState(false);
   const parsedReason = reasonSchema.safeParse(reason);
@@ -48,6 +49,7 @@ export function ReasonSheet({
   function submitReason() {
     setHasTriedSubmit(true);
     if (parsedReason.success) onSubmit(parsedReason.data);
+    else field.current?.focus();
   }
 
   return (
@@ -80,6 +82,7 @@ export function ReasonSheet({
         ))}
       </View>
       <TextField
+        ref={field}
         label="Reason"
         placeholder="Choose one above, or write your own"
         multiline

@@ -17,7 +17,7 @@ export function ReportList({ reports }: Pick<ReportedMemory, 'reports'>) {
             <AppText variant="detail" color="textSecondary">
               {joinDetails(
                 formatCount(count, 'report'),
-                formatDistanceToNow(lastReportedAt) + ' ago',
+                `${formatDistanceToNow(lastReportedAt)} ago`,
               )}
             </AppText>
           </View>

@@ -8,7 +8,6 @@ import { HistoryCard } from '@/components/content/HistoryCard';
 import { spacing } from '@/constants/theme';
 import { useReportedQueue } from '@/hooks/moderation/useModerationQueue';
 import { useReviewSession } from '@/hooks/moderation/useReviewSession';
-import { formatCount, joinDetails } from '@/utils/format';
 
 import { ChangeList } from './ChangeList';
 import { ConflictNotice } from './ConflictNotice';
@@ -17,7 +16,13 @@ import { ReportList } from './ReportList';
 import { SpotCard } from './SpotCard';
 
 const PANEL_HEIGHT_FRACTION = 0.62;
-const MIN_PANEL_HEIGHT = 440;
+const MIN_PANEL_HEIGHT = 500;
+const SHORT_STORY = { maxLength: 200, panelHeight: 340 };
+
+function computePanelHeight({ media, body }: Memory, screenHeight: number): number {
+  if (media.length === 0 && body.length <= SHORT_STORY.maxLength) return SHORT_STORY.panelHeight;
+  return Math.max(MIN_PANEL_HEIGHT, screenHeight * PANEL_HEIGHT_FRACTION);
+}
 
 interface ReviewDetailsProps {
   latest: Memory;
@@ -29,7 +34,7 @@ export function ReviewDetails({ latest, listedStatus }: ReviewDetailsProps) {
   const session = useReviewSession(latest, listedStatus);
   const { memory, opened, conflict } = session;
   const reports = useReportedQueue().data?.items.find(({ id }) => id === memory.id)?.reports;
-  const panelHeight = Math.max(MIN_PANEL_HEIGHT, useSafeAreaFrame().height * PANEL_HEIGHT_FRACTION);
+  const panelHeight = computePanelHeight(memory, useSafeAreaFrame().height);
   const snapshot = memory.status === 'pending' ? memory.lastReviewedSnapshot : null;
   const itemCount = memory.media.length;
 
@@ -56,7 +61,7 @@ export function ReviewDetails({ latest, listedStatus }: ReviewDetailsProps) {
               role="heading"
               style={styles.summaryText}
             >
-              {joinDetails('What visitors see', itemCount > 1 && formatCount(itemCount, 'page'))}
+              What visitors see{itemCount > 1 && `, on ${itemCount} pages`}
             </AppText>
             <StatusBadge status={memory.status} />
           </View>

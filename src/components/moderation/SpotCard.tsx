@@ -9,7 +9,7 @@ import { useRuntime } from '@/contexts/RuntimeContext';
 import { usePalette } from '@/hooks/usePalette';
 import { formatCoordinates } from '@/utils/formatCoordinates';
 
-const STREET_ZOOM = 16.5;
+const STREET_ZOOM = 15.8;
 
 /** The pin on a map, with its place label. */
 export function SpotCard({ memory }: { memory: Memory }) {

@@ -1,6 +1,6 @@
 import { useEvent, useEventListener } from 'expo';
 import { useVideoPlayer, type VideoPlayer } from 'expo-video';
-import { useLayoutEffect, useState } from 'react';
+import { useEffectEvent, useLayoutEffect, useState } from 'react';
 
 import type { Playback } from '@/models/content';
 
@@ -25,11 +25,17 @@ export function useVideoPlayback(url: string, onError: () => void) {
   const [positionSec, setPositionSec] = useState(0);
   const [durationSec, setDurationSec] = useState(0);
 
-  useEventListener(player, 'statusChange', ({ status }) => {
-    setIsBuffering(status === 'loading');
-    if (status === 'readyToPlay') setDurationSec(player.duration);
-    if (status === 'error') onError();
-  });
+  const reportError = useEffectEvent(onError);
+  // The player starts loading during render, and a local file can finish before a passive effect.
+  useLayoutEffect(() => {
+    const subscription = player.addListener('statusChange', ({ status }) => {
+      setIsBuffering(status === 'loading');
+      if (status === 'readyToPlay') setDurationSec(player.duration);
+      if (status === 'error') reportError();
+    });
+    return () => subscription.remove();
+  }, [player]);
+
   useEventListener(player, 'timeUpdate', ({ currentTime }) => setPositionSec(currentTime));
   // A layout effect is cleaned up before `useVideoPlayer` releases the player.
   useLayoutEffect(() => startTimeUpdates(player), [player]);

@@ -26,7 +26,6 @@ function describeTransition(
       return `${owner} edited it`;
     case 'pending':
       if (fromStatus === 'active') return `${owner} edited it, so it left the map for review`;
-      if (fromStatus === 'pending') return `${owner} edited it while it waited`;
       return `${owner} submitted it ${isFirstEntry ? 'for review' : 'again'}`;
   }
 }

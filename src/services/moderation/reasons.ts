@@ -37,9 +37,9 @@ export const REPORT_PRESETS: readonly ReasonPreset[] = [
   'Private or sensitive place',
   'Personal details',
   'Offensive or hurtful',
-  'Shared without permission',
   'Wrong or unsafe spot',
-  'Spam or advertising',
+  'Shared without permission',
+  'Spam',
 ].map((label) => ({ label, text: label }));
 
 export function findSelectedPreset(
