@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
-import { spacing } from '@/constants/theme';
+import { sizes, spacing } from '@/constants/theme';
 import { useHeadingTracker } from '@/contexts/HeadingContext';
 import { useAiming } from '@/hooks/camera/useAiming';
 import { useAimValues } from '@/hooks/camera/useAimValues';
@@ -22,7 +22,7 @@ import { GuidancePanel } from './GuidancePanel';
 import { OtherMarkers } from './OtherMarkers';
 import { PanelTransition } from './PanelTransition';
 import { PositionNotices } from './PositionNotices';
-import { Radar, RADAR_SIZE } from './Radar';
+import { computeRadarSize, Radar } from './Radar';
 import { TargetMarker } from './TargetMarker';
 
 interface CameraOverlayProps {
@@ -50,6 +50,7 @@ export function CameraOverlay({
   onExit,
 }: CameraOverlayProps) {
   const { top, bottom, horizontal } = useOverlayInsets();
+  const radarSize = computeRadarSize(viewport.height);
   const [machine] = useState(createCaptureMachine);
   const { forceCapture, dismissCapture } = machine.getState();
   const isCaptured = useStore(machine, ({ phase }) => phase === 'captured');
@@ -80,7 +81,7 @@ export function CameraOverlay({
               sightings={others}
               pose={aim.pose}
               viewport={viewport}
-              topInset={top + RADAR_SIZE}
+              topInset={top + radarSize}
               onPress={onMarkerPress}
             />
             <TargetMarker
@@ -101,7 +102,12 @@ export function CameraOverlay({
             </View>
           </View>
           <View style={[styles.radar, { top, right: horizontal }]}>
-            <Radar target={target} others={others} aim={aim} isCompact={isPanelOpen} />
+            <Radar
+              target={target}
+              others={others}
+              aim={aim}
+              size={isPanelOpen ? sizes.mapControl : radarSize}
+            />
           </View>
         </>
       )}

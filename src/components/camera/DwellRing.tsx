@@ -26,7 +26,7 @@ export function DwellRing({ icon, progress }: { icon: IconName; progress: Shared
     <View style={styles.ring} testID="dwell-ring">
       <View style={[StyleSheet.absoluteFill, styles.startAtTop]}>
         <Svg width={DWELL_RING_SIZE} height={DWELL_RING_SIZE}>
-          <Circle {...RING} stroke={colors.text} strokeOpacity={0.28} />
+          <Circle {...RING} stroke={colors.accent} strokeOpacity={0.3} />
           <AnimatedCircle
             {...RING}
             stroke={colors.accent}

@@ -62,13 +62,15 @@ export function GroupMarker({ group, pose, viewport, onPress }: GroupMarkerProps
             <AppText variant="caption" color="textSecondary" numberOfLines={1} style={styles.text}>
               {details}
             </AppText>
-            {extraCount > 0 && (
-              <AppText variant="captionStrong" color="onAccent" style={styles.count}>
-                +{extraCount}
-              </AppText>
-            )}
           </View>
         </MarkerLabel>
+        {extraCount > 0 && (
+          <View style={styles.countBadge}>
+            <AppText variant="captionStrong" color="onAccent" numberOfLines={1}>
+              +{extraCount}
+            </AppText>
+          </View>
+        )}
       </Touchable>
     </SpotAnchor>
   );
@@ -93,11 +95,13 @@ const useStyles = defineStyles(({ colors }) => ({
     backgroundColor: colors.accent,
   },
   detailRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
-  text: { flexGrow: 1, flexShrink: 1 },
-  count: {
+  text: { flexShrink: 1 },
+  countBadge: {
+    position: 'absolute',
+    top: -10,
+    right: -2,
     paddingHorizontal: spacing.xs + 2,
-    borderRadius: spacing.sm,
-    overflow: 'hidden',
+    borderRadius: radii.pill,
     backgroundColor: colors.accent,
   },
 }));

@@ -13,10 +13,15 @@ import { formatDistance, joinDetails } from '@/utils/format';
 import { GuidanceRow, type GuidanceRowProps } from './GuidanceRow';
 import { InstructionRows } from './InstructionRows';
 
-const CALIBRATION_HINT = 'To calibrate it, move your phone in a figure 8, away from metal.';
 const COMPASS_HINTS: Partial<Record<CompassStatus, { icon: IconName; text: string }>> = {
-  unreliable: { icon: 'infinite', text: `Compass unreliable. ${CALIBRATION_HINT}` },
-  missing: { icon: 'infinite', text: `Does your phone have one? ${CALIBRATION_HINT}` },
+  unreliable: {
+    icon: 'infinite',
+    text: 'Compass unreliable. Wave your phone in a figure\u00A08 to calibrate it.',
+  },
+  missing: {
+    icon: 'infinite',
+    text: 'If your phone has one, wave it in a figure\u00A08 to calibrate it.',
+  },
   flatOnly: { icon: 'compass', text: 'Hold your phone flat and aim with its top edge.' },
 };
 

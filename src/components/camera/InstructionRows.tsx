@@ -22,7 +22,7 @@ const INSTRUCTIONS: InstructionContent[] = [
     name: 'lookAway',
     icon: 'checkmark',
     title: 'You found it',
-    detail: 'Tap the marker to reopen',
+    detail: 'Tap it to open again',
   },
 ];
 

@@ -3,7 +3,7 @@ import { StyleSheet, View, type ViewProps } from 'react-native';
 import { radii, sizes, spacing } from '@/constants/theme';
 import { defineStyles } from '@/hooks/usePalette';
 
-/** The card behind a marker's text. It has no blur, which is too costly for dozens of moving views. */
+/** The card behind a marker's text. It is opaque: a blur is too costly for dozens of moving views. */
 export function MarkerLabel({ style, ...viewProps }: ViewProps) {
   return <View style={[useStyles().label, style]} {...viewProps} />;
 }
@@ -19,6 +19,6 @@ const useStyles = defineStyles(({ colors }) => ({
     borderCurve: 'continuous',
     borderWidth: StyleSheet.hairlineWidth,
     borderColor: colors.panelBorder,
-    backgroundColor: colors.panel,
+    backgroundColor: colors.surface,
   },
 }));

@@ -5,17 +5,19 @@ import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated'
 import Svg, { Circle, Path } from 'react-native-svg';
 
 import { AppText } from '@/components/common';
-import { radii, shadows, sizes } from '@/constants/theme';
+import { radii, shadows } from '@/constants/theme';
 import type { AimValues } from '@/hooks/camera/useAimValues';
 import { defineStyles, usePalette } from '@/hooks/usePalette';
 import type { Sighting } from '@/models/sighting';
 import { formatCount } from '@/utils/format';
 
-export const RADAR_SIZE = 128;
+/** The size at which the radar is drawn. It is scaled to its `size`. */
+const RADAR_SIZE = 128;
 const CENTER = RADAR_SIZE / 2;
 /** The radii at which 0 m and `CAMERA_RANGE_M` are drawn. The first clears the user's dot. */
 const INNER_RADIUS = 10;
 const OUTER_RADIUS = 49;
+const MAX_SCREEN_HEIGHT_FRACTION = 0.18;
 const DOT_SIZE = 13;
 const RING_FRACTIONS = [1 / 4, 1 / 2, 3 / 4, 1];
 
@@ -51,21 +53,25 @@ const TICKS_PATH = Array.from({ length: 11 }, (_, index) => (index + 1) * 30)
   })
   .join('');
 
+export function computeRadarSize(screenHeight: number): number {
+  return Math.min(RADAR_SIZE, screenHeight * MAX_SCREEN_HEIGHT_FRACTION);
+}
+
 interface RadarProps {
   target: Sighting;
   others: Sighting[];
   aim: AimValues;
-  /** Shrinks the radar into its top right corner, to the size of a control. */
-  isCompact: boolean;
+  /** A change is animated about the top right corner. */
+  size: number;
 }
 
 /** A heading-up plan of the camera range. The dial with all its dots turns as one view. */
-export const Radar = memo(function Radar({ target, others, aim, isCompact }: RadarProps) {
+export const Radar = memo(function Radar({ target, others, aim, size }: RadarProps) {
   const { pose, instruction } = aim;
   const { colors } = usePalette();
   const styles = useStyles();
   const targetCenter = computeDotCenter(target);
-  const scale = isCompact ? sizes.mapControl / RADAR_SIZE : 1;
+  const scale = size / RADAR_SIZE;
 
   const radarStyle = useAnimatedStyle(() => ({ transform: [{ scale: withTiming(scale) }] }));
   const dialStyle = useAnimatedStyle(() => ({

@@ -1,10 +1,10 @@
-import { StyleSheet } from 'react-native';
 import Animated, { clamp, useAnimatedStyle } from 'react-native-reanimated';
 
 import { AppText, Touchable } from '@/components/common';
 import { spacing } from '@/constants/theme';
 import type { AimValues } from '@/hooks/camera/useAimValues';
 import { useAnimatedBearing } from '@/hooks/camera/useAnimatedBearing';
+import { defineStyles } from '@/hooks/usePalette';
 import type { Sighting } from '@/models/sighting';
 import { projectBearing, type Viewport } from '@/services/capture/projection';
 
@@ -28,6 +28,7 @@ interface TargetMarkerProps {
 
 export function TargetMarker({ sighting, aim, viewport, onPress }: TargetMarkerProps) {
   const { pose, dwellProgress } = aim;
+  const styles = useStyles();
   const bearingDeg = useAnimatedBearing(sighting.bearingDeg);
   const maxLabelOffset = Math.max(0, (viewport.width - LABEL_WIDTH) / 2 - spacing.sm);
 
@@ -76,12 +77,17 @@ export function TargetMarker({ sighting, aim, viewport, onPress }: TargetMarkerP
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = defineStyles(({ colors }) => ({
   labelRow: {
     position: 'absolute',
     top: (ANCHOR_HEIGHT + DWELL_RING_SIZE) / 2 + spacing.sm,
     width: LABEL_WIDTH,
     alignItems: 'center',
   },
-  label: { paddingHorizontal: spacing.md, paddingVertical: spacing.sm },
-});
+  label: {
+    paddingHorizontal: spacing.md,
+    paddingVertical: spacing.sm,
+    borderWidth: 1.5,
+    borderColor: colors.accent,
+  },
+}));
