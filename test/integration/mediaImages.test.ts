@@ -54,6 +54,13 @@ for (const [fileName, expectedSize] of [
   });
 }
 
+test('applies the rotation of a portrait HEIC', requiresTestData, async () => {
+  const file = readFileSync(resolveTestDataPath('media', 'IMG_1034.heic'));
+  const quarterTurnCount = 3;
+  file[file.indexOf('irot') + 4] = quarterTurnCount;
+  await storeImage(file, [1536, 2048]);
+});
+
 test('applies the EXIF orientation and removes the location', async () => {
   const file = await createImage(40, 40, 'red')
     .extend({ right: 40, background: 'blue' })
@@ -91,7 +98,7 @@ test('carries the colour profile of a HEIC into the conversion to sRGB', async (
     await createImage(8, 8).withIccProfile('p3').jpeg().toBuffer(),
   ).metadata();
   const inputPath = resolveMediaFixturePath('photo.heic');
-  const jpeg = await convertHeic({ inputPath, imageIndex: 0, iccProfile: icc });
+  const jpeg = await convertHeic({ inputPath, iccProfile: icc });
   assert.deepEqual((await sharp(jpeg).metadata()).icc, icc);
 });
 
@@ -153,10 +160,15 @@ test('accepts exactly 15 MB and refuses one byte more', async () => {
 });
 
 test('refuses an image over the pixel limit from its header', async () => {
-  const jpeg = await createJpeg();
-  const frameOffset = jpeg.indexOf(Buffer.from([0xff, 0xc0]));
-  for (const offset of [5, 7]) jpeg.writeUInt16BE(14_500, frameOffset + offset);
-  assert.match(await expectRefusal('image', jpeg, 'too_large'), /210 megapixels/);
+  for (const [options, frameMarker, expectedLimit] of [
+    [{}, 0xc0, /210 megapixels/],
+    [{ progressive: true, chromaSubsampling: '4:4:4' }, 0xc2, /109 megapixels/],
+  ]) {
+    const jpeg = await createImage(8, 8).jpeg(options).toBuffer();
+    const frameOffset = jpeg.indexOf(Buffer.from([0xff, frameMarker]));
+    for (const offset of [5, 7]) jpeg.writeUInt16BE(14_500, frameOffset + offset);
+    assert.match(await expectRefusal('image', jpeg, 'too_large'), expectedLimit);
+  }
 
   const heic = readMediaFixture('photo.heic');
   for (const offset of [8, 12]) heic.writeUInt32BE(7100, heic.indexOf('ispe') + offset);

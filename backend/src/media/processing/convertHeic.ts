@@ -1,18 +1,15 @@
 import { readFile } from 'node:fs/promises';
 
 import { MEDIA_LIMITS } from '@thenabouts/domain';
-import decodeHeic from 'heic-decode';
-import sharp from 'sharp';
 
 import { fitImage } from './fitImage';
+import { withHeicPixels } from './withHeicPixels';
 
 const JPEG_START_MARKER_SIZE_BYTES = 2;
 const MAX_ICC_CHUNK_SIZE_BYTES = 65_519;
 
 export interface HeicTask {
   inputPath: string;
-  /** Index of the primary image among the file's top-level images. */
-  imageIndex: number;
   iccProfile: Uint8Array | undefined;
 }
 
@@ -41,18 +38,11 @@ function embedIccProfile(jpeg: Buffer, profile: Uint8Array): Buffer {
  * Returns a HEIC image as an upright, near-lossless JPEG of the stored size, with the source's
  * colour profile. Blocks its thread for seconds, so it runs in a worker.
  */
-export async function convertHeic(task: HeicTask): Promise<Uint8Array> {
-  const images = await decodeHeic.all({ buffer: await readFile(task.inputPath) });
-  try {
-    const image = images[task.imageIndex];
-    if (!image) throw new Error(`The HEIC file has no image at imageIndex=${task.imageIndex}.`);
-    const { data, width, height } = await image.decode();
-    const pixels = sharp(data, { raw: { width, height, channels: 4 } });
-    const jpeg = await fitImage(pixels, MEDIA_LIMITS.image.maxLongEdgePx)
+export async function convertHeic({ inputPath, iccProfile }: HeicTask): Promise<Uint8Array> {
+  const jpeg = await withHeicPixels(await readFile(inputPath), (pixels) =>
+    fitImage(pixels, MEDIA_LIMITS.image.maxLongEdgePx)
       .jpeg({ quality: 100, chromaSubsampling: '4:4:4', optimiseCoding: false })
-      .toBuffer();
-    return task.iccProfile ? embedIccProfile(jpeg, task.iccProfile) : jpeg;
-  } finally {
-    images.dispose();
-  }
+      .toBuffer(),
+  );
+  return iccProfile ? embedIccProfile(jpeg, iccProfile) : jpeg;
 }

@@ -1,8 +1,8 @@
 import { writeFile } from 'node:fs/promises';
 
-import { MEDIA_LIMITS } from '@thenabouts/domain';
+import { BYTES_PER_MB, MEDIA_LIMITS } from '@thenabouts/domain';
 import pLimit from 'p-limit';
-import sharp from 'sharp';
+import sharp, { type Metadata } from 'sharp';
 
 import { fitImage } from './fitImage';
 import { createCorruptFileError, createPixelLimitError } from './rejections';
@@ -10,6 +10,8 @@ import type { ProcessedFile, ProcessingPaths } from './types';
 import { convertHeicInWorker } from './workerPools';
 
 const THUMBNAIL_LONG_EDGE_PX = 480;
+/** Fits every 108 MP RGB photo. Without it, a small file could make its decoder take 1.7 GB. */
+const MAX_FRAME_SIZE_BYTES = 625 * BYTES_PER_MB;
 const { maxLongEdgePx, maxPixelCount, maxHeicPixelCount } = MEDIA_LIMITS.image;
 
 /** With `limitFullFrameDecode`, leaves one of libuv's four threads free for file I/O. */
@@ -22,6 +24,14 @@ sharp.cache(false);
 
 function throwCorruptImageError(): never {
   throw createCorruptFileError('image');
+}
+
+function getPixelLimit({ format, isProgressive, channels, depth, chromaSubsampling }: Metadata) {
+  if (format === 'heif') return maxHeicPixelCount;
+  if (!isProgressive) return maxPixelCount;
+  const bytesPerSample = format === 'jpeg' || depth === 'ushort' ? 2 : 1;
+  const samplesPerPixel = chromaSubsampling === '4:2:0' && channels === 3 ? 1.5 : channels;
+  return Math.min(maxPixelCount, MAX_FRAME_SIZE_BYTES / (bytesPerSample * samplesPerPixel));
 }
 
 async function encodeImage(source: string | Uint8Array) {
@@ -44,14 +54,13 @@ export async function processImage(
   const metadata = await sharp(inputPath, { limitInputPixels: false, unlimited: isHeic })
     .metadata()
     .catch(throwCorruptImageError);
-  const pixelLimit = isHeic ? maxHeicPixelCount : maxPixelCount;
+  const pixelLimit = getPixelLimit(metadata);
   if (metadata.width * metadata.height > pixelLimit) throw createPixelLimitError(pixelLimit);
 
   const limit = isHeic || metadata.isProgressive ? limitFullFrameDecode : limitStreamingDecode;
   const { data, info, thumbnail } = await limit(async () => {
-    const { pagePrimary: imageIndex = 0, icc: iccProfile } = metadata;
     const source = isHeic
-      ? await convertHeicInWorker({ inputPath, imageIndex, iccProfile })
+      ? await convertHeicInWorker({ inputPath, iccProfile: metadata.icc })
       : inputPath;
     return encodeImage(source).catch(throwCorruptImageError);
   });

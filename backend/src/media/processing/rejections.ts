@@ -38,7 +38,7 @@ export function createUnsupportedCodecError(trackType: 'audio' | 'video'): HttpE
 export function createPixelLimitError(maxPixelCount: number): HttpError {
   return new HttpError(
     'too_large',
-    `This photo is too large. The limit for its format is ${maxPixelCount / 1_000_000} megapixels.`,
+    `This photo is too large. The limit for its format is ${Math.floor(maxPixelCount / 1e6)} megapixels.`,
   );
 }
 

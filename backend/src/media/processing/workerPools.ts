@@ -53,5 +53,5 @@ export const convertHeicInWorker = createWorkerPool<HeicTask, Uint8Array>('runHe
 
 export const remuxFileInWorker = createWorkerPool<RemuxTask, ProcessedFile>('runRemuxTask', {
   threadCount: 2,
-  idleTimeoutMs: 2000,
+  idleTimeoutMs: MINUTE_MS,
 });
