@@ -1,6 +1,7 @@
 import { readdir } from 'node:fs/promises';
 
 import { computeDistanceM, type Coordinates } from '@thenabouts/domain';
+import { sql } from 'kysely';
 
 import type { Database } from '../../backend/src/database/database';
 import type { Dependencies } from '../../backend/src/dependencies';
@@ -39,6 +40,18 @@ async function isMediaDirectoryLost(database: Database, mediaDirectory: string):
   return fileItem !== undefined && !entries.some((entry) => entry.isFile());
 }
 
+/** The samples' submissions and decisions queue mail, which would fill the inbox or `SMTP_URL`. */
+async function seedSamplesWithoutMail(dependencies: Dependencies, center: Coordinates) {
+  const { database } = dependencies;
+  const { rows } = await sql<{ id: number }>`select id from graphile_worker.jobs`.execute(database);
+  const earlierJobIds = rows.map(({ id }) => id);
+  await seedSamples(dependencies, center);
+  await sql`
+    select graphile_worker.complete_jobs(
+      array(select id from graphile_worker.jobs where id <> all(${earlierJobIds}))
+    )`.execute(database);
+}
+
 /**
  * Seeds a database that has never had a memory, repeats a seed that was interrupted or has lost its
  * files, and returns the town's centre. Streets that were imported from an extract are kept.
@@ -67,7 +80,7 @@ export async function seedEmptyDatabase(
   if (seed) await seedTables.updateTable('devSeed').set({ isComplete: false }).execute();
   else await seedTables.insertInto('devSeed').values({ lat, lng, isComplete: false }).execute();
   if (!(await hasRows(database, 'streetTiles'))) await importTownStreets(database, center);
-  await seedSamples(dependencies, center);
+  await seedSamplesWithoutMail(dependencies, center);
   await seedTables.updateTable('devSeed').set({ isComplete: true }).execute();
   return center;
 }

@@ -61,6 +61,7 @@ test('`npm run dev` creates and seeds its database, reveals a sample and stops',
   await pressButton('Send link');
   await pressButton('Open the link on the phone');
   await page.getByRole('button', { name: 'Sign out' }).waitFor();
+  assert.equal(await page.getByTestId('inbox').getByText('contributor@').count(), 0);
   assert.deepEqual(await page.pageErrors({ filter: 'all' }), []);
 
   assert.equal((await dev.kill('SIGINT')).exitCode, 0);

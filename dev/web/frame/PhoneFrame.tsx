@@ -4,6 +4,7 @@ import { useMemo, type PropsWithChildren } from 'react';
 import { SafeAreaFrameContext, SafeAreaInsetsContext } from 'react-native-safe-area-context';
 
 import { BackgroundCover } from './BackgroundCover';
+import { HandoffBanner } from './HandoffBanner';
 import { PermissionPrompt } from './PermissionPrompt';
 import type { PhoneLayout } from './phoneLayout';
 import { StatusBar } from './StatusBar';
@@ -25,6 +26,7 @@ export function PhoneFrame({ layout, onTogglePanel, children }: PhoneFrameProps)
       </div>
       <div className="system-layer">
         <BackgroundCover />
+        <HandoffBanner />
         <PermissionPrompt />
         <StatusBar onTogglePanel={onTogglePanel} />
         <div className="home-indicator" />

@@ -27,6 +27,7 @@ body > div:not([id], [class]) {
   display: flex;
   flex-direction: column;
   background: var(--background);
+  user-select: none;
 }
 
 .framed .phone-screen {
@@ -36,13 +37,9 @@ body > div:not([id], [class]) {
     0 24px 60px 8px rgb(30 20 5 / 30%);
 }
 
-/* A phone has overlay scroll bars, and a drag selects no text. */
+/* A phone has overlay scroll bars. */
 :is(.phone-screen, body > div:not([id], [class])) * {
   scrollbar-width: none;
-}
-
-.phone-screen {
-  user-select: none;
 }
 
 /* Large text. The browser never sees maxFontSizeMultiplier, so capped text scales in full. */
@@ -111,6 +108,25 @@ button.camera-cutout {
   height: 5px;
   border-radius: 3px;
   background: currentColor;
+}
+
+.handoff-banner {
+  position: absolute;
+  inset: var(--insetTop) 12px auto;
+  padding: 12px 16px;
+  border-radius: 20px;
+  background: black;
+  color: white;
+  overflow-wrap: anywhere;
+  visibility: hidden;
+  animation: show-banner 5s;
+}
+
+@keyframes show-banner {
+  from,
+  to {
+    visibility: visible;
+  }
 }
 
 .system-scrim {

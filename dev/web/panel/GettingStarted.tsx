@@ -32,7 +32,7 @@ export function GettingStarted() {
         <h2>Aim for one second</h2>
         {isCameraOpen && hasSelection ? (
           <p>
-            Drag the picture, or <Chip onClick={() => faceTarget()}>Aim for me</Chip>
+            Drag, or <Chip onClick={() => faceTarget()}>Aim for me</Chip>
           </p>
         ) : (
           <p>Drag the picture until the dot is in the arc.</p>

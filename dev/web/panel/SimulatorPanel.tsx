@@ -35,8 +35,8 @@ export function SimulatorPanel({ onClose }: { onClose?: () => void }) {
           <div>
             <TestLoginsCard />
             <InboxCard />
-            <ActivityCard />
             <PhoneCard />
+            <ActivityCard />
           </div>
         </div>
       </aside>

@@ -78,6 +78,12 @@
   color: var(--text);
 }
 
+@media (prefers-color-scheme: dark) {
+  .segments [aria-pressed='true'] {
+    background: rgb(255 255 255 / 20%);
+  }
+}
+
 .row [role='switch'] {
   width: 40px;
   height: 24px;
