@@ -5,12 +5,12 @@ import { radii, spacing } from '@/constants/theme';
 import { defineStyles } from '@/hooks/usePalette';
 import type { Draft, DraftItem } from '@/models/draft';
 import type { ItemState } from '@/services/drafts/draftStatus';
-import { findTextError, isHeldOnPhone } from '@/services/drafts/planSyncSteps';
+import { findTextError, isAwaitingChoice, isHeldOnPhone } from '@/services/drafts/planSyncSteps';
 
 import { IconNote } from './IconNote';
 
 function describeHeldItem(draft: Draft, item: DraftItem): string {
-  if (findTextError(item)) return 'Not uploaded yet';
+  if (isAwaitingChoice(draft) || findTextError(item)) return 'Not uploaded yet';
   if (isHeldOnPhone(draft)) return 'Uploads when you save';
   return `Uploads once there’s a title${draft.fields.spot ? '' : ' and a pin'}`;
 }

@@ -10,7 +10,7 @@ import type { Draft, DraftItem, SyncFailure } from '@/models/draft';
 import { formatCount } from '@/utils/format';
 
 import { findFieldError, findServerItem, hasUnsentChanges, isSubmittedDraft } from './draftContent';
-import { findTextError, isHeldOnPhone, planSyncSteps } from './planSyncSteps';
+import { findTextError, isAwaitingChoice, isHeldOnPhone, planSyncSteps } from './planSyncSteps';
 
 export const UNCHANGED_REJECTION_MESSAGE =
   'Change the text, the pin or an item before you submit it again.';
@@ -30,7 +30,7 @@ export type SyncState =
   | 'failed';
 
 export function getSyncState(draft: Draft, syncFailure: SyncFailure | undefined): SyncState {
-  if (draft.isDeletedElsewhere || draft.conflictKeys.length > 0) return 'awaitingChoice';
+  if (isAwaitingChoice(draft)) return 'awaitingChoice';
   if (!hasUnsentChanges(draft)) return 'synced';
   if (isTooIncompleteToSync(draft)) return 'incomplete';
   if (isHeldOnPhone(draft)) return 'awaitingSave';

@@ -15,6 +15,9 @@ import { createBlankDraft, isUnexpired } from './draftEdits';
 /** An edit has more consequences at a higher rank, so an approval does not extend upward. */
 const STATUS_RANKS: Record<MemoryStatus, number> = { draft: 0, rejected: 0, pending: 1, active: 2 };
 
+/** What the server stores for an optional field that was invalid, and so left out, at creation. */
+const CREATION_DEFAULTS: Record<string, string> = { body: '', year: '' };
+
 /** Replaces the values of `keys` (field names and text item ids) with those of `memory`. */
 function adoptValues({ fields, items }: DraftContent, memory: Memory, keys: string[]) {
   const remote = toDraftContent(memory);
@@ -51,7 +54,7 @@ function mergeItems(draft: Draft, memory: Memory) {
  * and not revisions, so only a value that was changed on both sides is a conflict.
  */
 export function mergeServerCopy(draft: Draft, memory: Memory): Draft {
-  const baseValues = listServerValues(draft.serverCopy);
+  const baseValues = { ...CREATION_DEFAULTS, ...listServerValues(draft.serverCopy) };
   const remoteValues = listServerValues(memory);
   const adoptedKeys: string[] = [];
   const conflictKeys: string[] = [];

@@ -38,9 +38,13 @@ export function findTextError({ textContent }: DraftItem): string | null {
   return textContentSchema.safeParse(textContent).error?.issues[0]?.message ?? null;
 }
 
+export function isAwaitingChoice({ conflictKeys, isDeletedElsewhere }: Draft): boolean {
+  return conflictKeys.length > 0 || isDeletedElsewhere;
+}
+
 /** Whether the owner has to save, or to make a choice, before anything is sent. */
-export function isHeldOnPhone({ approvedStatus, conflictKeys, isDeletedElsewhere }: Draft) {
-  return approvedStatus === null || conflictKeys.length > 0 || isDeletedElsewhere;
+export function isHeldOnPhone(draft: Draft): boolean {
+  return draft.approvedStatus === null || isAwaitingChoice(draft);
 }
 
 /**

@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { mock, test } from 'node:test';
 import { setImmediate as flushPromises } from 'node:timers/promises';
 
-import { isSubmitted } from '@thenabouts/domain';
+import { isSubmitted, TEXT_LIMITS } from '@thenabouts/domain';
 import fc from 'fast-check';
 
 import { MAX_REQUEST_DELAY_MS } from '@/services/drafts/draftEdits';
@@ -20,6 +20,8 @@ enableMockTimers();
 const WRITE_REQUEST_NAMES = ['updateMemory', 'uploadMedia', 'updateMedia', 'deleteMedia'];
 const TITLES = ['The bakery', 'The mill', 'The ferry', 'X'];
 const TEXTS = ['', 'Short', STORY, `${STORY} And more.`];
+const OVERLONG_TEXT = 'x'.repeat(TEXT_LIMITS.body.max + 1);
+const YEARS = ['', '1964', '19'];
 const OUTCOMES = ['deliverReply', 'deliverReply', 'loseRequest', 'loseReply', 'delayRequest'];
 
 const selectValue = (values, seed) => values[seed % values.length];
@@ -36,6 +38,7 @@ async function createScenario(initialStatus) {
   const expected = {
     title: TITLES[0],
     body: '',
+    year: '',
     lat: SPOT.lat,
     items: getDraft().items.map(toExpectedItem),
   };
@@ -83,7 +86,8 @@ async function createScenario(initialStatus) {
 
   const actions = {
     setTitle: (seed) => setField('title', selectValue(TITLES, seed)),
-    setBody: (seed) => setField('body', selectValue(TEXTS, seed)),
+    setBody: (seed) => setField('body', selectValue([...TEXTS, OVERLONG_TEXT], seed)),
+    setYear: (seed) => setField('year', selectValue(YEARS, seed)),
     moveSpot: (lat) =>
       applyEdit(
         () => phone.service.moveSpot(id, { ...SPOT, lat }),
@@ -165,14 +169,18 @@ async function createScenario(initialStatus) {
     while (expected.items.some(({ textContent }) => textContent === '')) {
       actions.removeItem(expected.items.findIndex(({ textContent }) => textContent === ''));
     }
-    if (expected.items.length === 0) setField('body', STORY);
+    if (expected.year === '19') setField('year', '');
+    if (expected.items.length === 0 || expected.body === OVERLONG_TEXT) setField('body', STORY);
     actions.saveChanges();
     await phone.settleRequests();
     actions.advanceTime(MAX_REQUEST_DELAY_MS / 1000);
     await phone.settleRequests();
 
-    const { title, body, lat, placeLabel, media } = phone.server.memories.get(id);
-    assert.deepEqual({ title, body, lat, items: media.map(toExpectedItem) }, expected);
+    const { title, body, eraYear, lat, placeLabel, media } = phone.server.memories.get(id);
+    assert.deepEqual(
+      { title, body, year: String(eraYear ?? ''), lat, items: media.map(toExpectedItem) },
+      expected,
+    );
     assert.ok([null, `Street ${lat}`].includes(placeLabel));
     assert.equal(phone.getSyncState(id), 'synced');
     assert.equal(phone.files.size, 0);
@@ -184,6 +192,7 @@ async function createScenario(initialStatus) {
 const ACTION_WEIGHTS = {
   setTitle: 2,
   setBody: 2,
+  setYear: 2,
   moveSpot: 1,
   addItem: 4,
   setItemText: 3,

@@ -44,6 +44,16 @@ test('an invalid field stays on the phone, and syncing never rewrites typed text
   assert.equal(phone.getSyncState(id), 'incomplete');
 });
 
+test('a year that is invalid at creation is no conflict with the server’s empty one', async () => {
+  const phone = createTestPhone();
+  const id = phone.startDraft();
+  phone.service.setField(id, 'year', '19');
+  await phone.settleRequests();
+  phone.service.setField(id, 'year', '1964');
+  await phone.settleRequests();
+  assert.equal(phone.server.memories.get(id).eraYear, 1964);
+});
+
 test('a moved pin never has the label of an earlier position', async () => {
   const phone = createTestPhone();
   const id = await phone.createMemory('draft');
