@@ -119,6 +119,12 @@ for (const [kind, limitSec, limitPattern] of [
   });
 }
 
+test('refuses a video with an impossible pixel aspect ratio', async () => {
+  const file = readMediaFixture('clip.mp4');
+  file.writeUInt32BE(2 ** 31 - 1, file.indexOf('pasp') + 4);
+  assert.match(await expectRefusal('video', file, 'unsupported_type'), /damaged/);
+});
+
 test('refuses a file over the size limit and names the limit', async () => {
   const wav = encodeWav(new Float32Array(8000), 8000);
   const largeAudio = Buffer.concat([wav], 20 * BYTES_PER_MB + 1);

@@ -8,7 +8,7 @@ import { test } from 'node:test';
 
 import { BYTES_PER_MB } from '@thenabouts/domain';
 
-import { HOUR_MS } from '../../backend/src/duration';
+import { HOUR_MS, MINUTE_MS } from '../../backend/src/duration';
 import { deleteOrphanedFiles } from '../../backend/src/media/deleteOrphanedFiles';
 import { generateStoragePath } from '../../backend/src/media/fileNames';
 import { startBackendProcess } from '../support/backendProcess';
@@ -58,6 +58,15 @@ test('an aborted upload leaves no item and no file', async () => {
   request.destroy();
   await waitUntil(() => listMediaFiles(backend).length === 0);
   assert.deepEqual((await getMemory(id)).media, []);
+});
+
+test('a stalled upload is disconnected and leaves no file', async ({ mock }) => {
+  const { id } = await createDraft(owner);
+  const timers = mock.method(globalThis, 'setTimeout').mock;
+  const request = await startPartialUpload(backend.url, id);
+  const [expireTimer] = timers.calls.find((call) => call.arguments[1] === 2 * MINUTE_MS).arguments;
+  expireTimer();
+  await waitUntil(() => request.destroyed && listMediaFiles(backend).length === 0);
 });
 
 for (const [item, pathName] of [

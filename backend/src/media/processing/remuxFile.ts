@@ -13,6 +13,7 @@ import {
   WAVE,
   WavOutputFormat,
   type InputFormat,
+  type InputVideoTrack,
 } from 'mediabunny';
 
 import { HttpError } from '../../http/httpError';
@@ -25,6 +26,8 @@ import {
 import { selectTracks, type TrackSelection } from './selectTracks';
 import type { ProcessedFile, ProcessingPaths } from './types';
 
+/** MP4 stores an edge in 16 bits, so only a damaged pixel aspect ratio gives more. */
+const MAX_VIDEO_EDGE_PX = 65_535;
 const MP4_OUTPUT_FORMAT = new Mp4OutputFormat({ fastStart: 'reserve' });
 const OUTPUT_FORMAT_BY_EXTENSION = {
   m4a: MP4_OUTPUT_FORMAT,
@@ -54,6 +57,15 @@ function rethrowDemuxerError(error: Error): never {
   throw error.message.startsWith('Unsupported WAVE') ? createUnsupportedCodecError('audio') : error;
 }
 
+async function measureUprightSize(track: InputVideoTrack | null) {
+  if (!track) return { widthPx: null, heightPx: null };
+  const size = { widthPx: await track.getDisplayWidth(), heightPx: await track.getDisplayHeight() };
+  if (!Object.values(size).every((edgePx) => edgePx >= 1 && edgePx <= MAX_VIDEO_EDGE_PX)) {
+    throw createCorruptFileError('video');
+  }
+  return size;
+}
+
 /** Validates an audio or video file and rewrites it without metadata. Nothing is re-encoded. */
 export async function remuxFile({ paths, declaredKind }: RemuxTask): Promise<ProcessedFile> {
   const input = new Input({
@@ -76,10 +88,9 @@ export async function remuxFile({ paths, declaredKind }: RemuxTask): Promise<Pro
     const format = OUTPUT_FORMAT_BY_EXTENSION[extension];
     return {
       extension,
+      ...(await measureUprightSize(videoTrack)),
       sizeBytes: await copyTracks(input, tracks, format, paths.outputPath),
       durationSec: Math.max(1, Math.round(durationSec)),
-      widthPx: videoTrack && (await videoTrack.getDisplayWidth()),
-      heightPx: videoTrack && (await videoTrack.getDisplayHeight()),
     };
   } finally {
     input.dispose();
