@@ -156,7 +156,7 @@ describe('editor', () => {
 
   const getRetryButton = (message) =>
     page.getByTestId('media-item').filter({ hasText: message }).locator(getButton('Retry'));
-  const countStoredItems = () => api.listContributedMemories()[0].media.length;
+  const countStoredItems = () => api.listContributedMemories()[0]?.media.length;
 
   async function addPhoto() {
     await openNewMemory(page);
@@ -180,8 +180,8 @@ describe('editor', () => {
     assert.equal(countStoredItems(), 1);
   });
 
-  test('an upload whose reply is lost gives "Retry", and resumes without a duplicate', async () => {
-    api.failEndpoint(ENDPOINT, 'lostReply');
+  test('an interrupted upload gives "Retry", and resumes when the server is back', async () => {
+    api.failEndpoint(ENDPOINT);
     await addPhoto();
     await getRetryButton(NETWORK_MESSAGE).waitFor();
 
@@ -189,6 +189,17 @@ describe('editor', () => {
     await page.clock.fastForward(10_000);
     await waitForUploads(page, 1);
     assert.equal(countStoredItems(), 1);
+  });
+
+  test('an upload whose reply is lost is not duplicated', async () => {
+    api.failEndpoint(ENDPOINT, 'lostReply');
+    await addPhoto();
+    await waitUntil(countStoredItems);
+
+    api.restoreEndpoint(ENDPOINT);
+    await waitForUploads(page, 1);
+    assert.equal(countStoredItems(), 1);
+    assert.equal(await page.getByTestId('media-item').count(), 1);
   });
 
   test('a stalled upload times out and gives "Retry"', async () => {
