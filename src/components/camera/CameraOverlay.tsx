@@ -9,9 +9,9 @@ import { useAiming } from '@/hooks/camera/useAiming';
 import { useAimValues } from '@/hooks/camera/useAimValues';
 import type { CameraAccess } from '@/hooks/camera/useCameraAccess';
 import { useCameraBlocker } from '@/hooks/camera/useCameraBlocker';
-import { useCapturedMemory } from '@/hooks/camera/useCapturedMemory';
 import { useManualCapture } from '@/hooks/camera/useManualCapture';
 import { useOverlayInsets } from '@/hooks/camera/useOverlayInsets';
+import { useTargetMemory } from '@/hooks/camera/useTargetMemory';
 import type { Sighting } from '@/models/sighting';
 import { createCaptureMachine } from '@/services/capture/captureMachine';
 import type { Viewport } from '@/services/capture/projection';
@@ -20,7 +20,6 @@ import { BlockerCard } from './BlockerCard';
 import { CapturedContent } from './CapturedContent';
 import { GuidancePanel } from './GuidancePanel';
 import { OtherMarkers } from './OtherMarkers';
-import { PanelTransition } from './PanelTransition';
 import { PositionNotices } from './PositionNotices';
 import { computeRadarSize, Radar } from './Radar';
 import { TargetMarker } from './TargetMarker';
@@ -55,10 +54,10 @@ export function CameraOverlay({
   const { forceCapture, dismissCapture } = machine.getState();
   const isCaptured = useStore(machine, ({ phase }) => phase === 'captured');
   const compassStatus = useStore(useHeadingTracker(), (state) => state.compassStatus);
-  const [wasOpened, setWasOpened] = useState(false);
+  const [closeCount, setCloseCount] = useState(0);
 
-  const { capturedMemory, isMemoryWithdrawn, loadError } = useCapturedMemory(targetId, machine);
-  const blocker = useCameraBlocker(cameraAccess.status, isMemoryWithdrawn);
+  const targetMemory = useTargetMemory(targetId, machine);
+  const blocker = useCameraBlocker(cameraAccess.status, targetMemory.isMemoryWithdrawn);
   const isInRange = target !== null && getDistanceBand(target.distanceM) === 'camera';
   const canCapture = isInRange && !blocker;
   const isPanelOpen = isCaptured && canCapture;
@@ -68,7 +67,7 @@ export function CameraOverlay({
   const isManualCaptureOffered = useManualCapture(!isCaptured && !blocker, compassStatus);
 
   function closePanel() {
-    setWasOpened(true);
+    setCloseCount(closeCount + 1);
     dismissCapture();
   }
 
@@ -88,7 +87,7 @@ export function CameraOverlay({
               sighting={target}
               aim={aim}
               viewport={viewport}
-              onPress={wasOpened && isInRange ? forceCapture : undefined}
+              onPress={closeCount > 0 && isInRange ? forceCapture : undefined}
             />
             <View style={[styles.footer, { bottom, left: horizontal, right: horizontal }]}>
               <PositionNotices isOnSpot={target.isOnSpot} />
@@ -101,7 +100,8 @@ export function CameraOverlay({
               />
             </View>
           </View>
-          <View style={[styles.radar, { top, right: horizontal }]}>
+          {/* A right-to-left locale must not mirror the radar. */}
+          <View style={[styles.radar, { top, right: horizontal, direction: 'ltr' }]}>
             <Radar
               target={target}
               others={others}
@@ -111,17 +111,16 @@ export function CameraOverlay({
           </View>
         </>
       )}
-      {isCaptured && (
-        <PanelTransition markerBearingDeg={target?.bearingDeg} viewport={viewport}>
-          <CapturedContent
-            memory={capturedMemory}
-            loadError={loadError}
-            isHidden={!isPanelOpen}
-            onRetry={forceCapture}
-            onClose={closePanel}
-          />
-        </PanelTransition>
-      )}
+      <CapturedContent
+        // A new panel after each close stops playback and starts on the first page.
+        key={closeCount}
+        targetMemory={targetMemory}
+        isOpen={isPanelOpen}
+        markerBearingDeg={target?.bearingDeg}
+        viewport={viewport}
+        onRetry={forceCapture}
+        onClose={closePanel}
+      />
       {blocker && (
         <BlockerCard
           blocker={blocker}

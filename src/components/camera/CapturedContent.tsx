@@ -1,61 +1,73 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
-import type { Memory } from '@thenabouts/domain';
 import { StyleSheet, View } from 'react-native';
+import Animated, { FadeIn } from 'react-native-reanimated';
 
 import { ErrorView, LoadingView } from '@/components/common';
 import { ContentPanel } from '@/components/content/ContentPanel';
 import { useAnnouncement } from '@/hooks/camera/useAnnouncement';
 import { useOverlayInsets } from '@/hooks/camera/useOverlayInsets';
+import type { TargetMemory } from '@/hooks/camera/useTargetMemory';
+import type { Viewport } from '@/services/capture/projection';
 
 import { CenteredCard } from './CenteredCard';
+import { PanelTransition } from './PanelTransition';
+
+/** On a fast network the reply arrives before the loading card would flash. */
+const DELAYED_FADE_IN = FadeIn.delay(200);
 
 interface CapturedContentProps {
-  /** Null while it loads. */
-  memory: Memory | null;
-  loadError: Error | null;
-  /** Keeps the panel mounted, with its page and playback position. */
-  isHidden: boolean;
+  targetMemory: TargetMemory;
+  /** While false the panel stays mounted, with its layout, page and playback position. */
+  isOpen: boolean;
+  markerBearingDeg: number | undefined;
+  viewport: Viewport;
   onRetry: () => void;
   onClose: () => void;
 }
 
-/** The content panel of a captured memory, or its loading or error state. */
+/** The target's content panel, or its loading or error state. It is laid out during aiming. */
 export function CapturedContent({
-  memory,
-  loadError,
-  isHidden,
+  targetMemory: { memory, isVerified, loadError },
+  isOpen,
+  markerBearingDeg,
+  viewport,
   onRetry,
   onClose,
 }: CapturedContentProps) {
   const navigation = useNavigation();
   const { contentTop, bottom, horizontal } = useOverlayInsets();
-  useAnnouncement(memory && !isHidden ? `Memory opened: ${memory.title}` : null);
+  const frame = { top: contentTop, bottom, left: horizontal, right: horizontal };
+  const isRevealed = isOpen && isVerified;
+  useAnnouncement(memory && isRevealed ? `Memory opened: ${memory.title}` : null);
 
   // Android's back button closes the panel first. Every other way of leaving goes through.
-  usePreventRemove(!isHidden, ({ data: { action } }) => {
+  usePreventRemove(isOpen, ({ data: { action } }) => {
     if (action.type === 'GO_BACK') onClose();
     else navigation.dispatch(action);
   });
 
-  if (memory) {
-    return (
-      <View
-        style={[styles.frame, { top: contentTop, bottom, left: horizontal, right: horizontal }]}
-      >
-        <ContentPanel content={memory} onClose={onClose} isHidden={isHidden} isOverCamera />
-      </View>
-    );
-  }
-  if (isHidden) return null;
   return (
-    <CenteredCard>
-      {loadError ? (
-        <ErrorView title="Couldn’t open this memory" error={loadError} onRetry={onRetry} />
-      ) : (
-        <LoadingView label="Opening the memory…" />
+    <>
+      <PanelTransition isOpen={isRevealed} markerBearingDeg={markerBearingDeg} viewport={viewport}>
+        <View style={[styles.frame, frame]}>
+          {memory && (
+            <ContentPanel content={memory} onClose={onClose} isHidden={!isRevealed} isOverCamera />
+          )}
+        </View>
+      </PanelTransition>
+      {isOpen && !isVerified && (
+        <Animated.View entering={DELAYED_FADE_IN} style={StyleSheet.absoluteFill}>
+          <CenteredCard>
+            {loadError ? (
+              <ErrorView title="Couldn’t open this memory" error={loadError} onRetry={onRetry} />
+            ) : (
+              <LoadingView label="Opening the memory…" />
+            )}
+          </CenteredCard>
+        </Animated.View>
       )}
-    </CenteredCard>
+    </>
   );
 }
 
-const styles = StyleSheet.create({ frame: { position: 'absolute', pointerEvents: 'box-none' } });
+const styles = StyleSheet.create({ frame: { position: 'absolute' } });

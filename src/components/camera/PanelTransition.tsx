@@ -1,4 +1,4 @@
-import { useEffect, useState, type PropsWithChildren } from 'react';
+import { useEffectEvent, useLayoutEffect, type PropsWithChildren } from 'react';
 import { StyleSheet } from 'react-native';
 import Animated, {
   Easing,
@@ -15,38 +15,51 @@ import { isInViewport, projectBearing, type Viewport } from '@/services/capture/
 import { DWELL_RING_SIZE } from './DwellRing';
 
 const GROWTH = { duration: 420, easing: Easing.bezier(0.2, 0.9, 0.2, 1) };
+const SCREEN_CENTER = { x: 0, y: 0 };
 
 interface PanelTransitionProps extends PropsWithChildren {
-  /** Read at mount. Without a marker on the screen, the children grow from the centre. */
+  isOpen: boolean;
+  /** Without a marker on the screen, the children grow from the centre. */
   markerBearingDeg: number | undefined;
   viewport: Viewport;
 }
 
-/** Fills the viewport, and grows its children out of the target's marker when it mounts. */
-export function PanelTransition({ markerBearingDeg, viewport, children }: PanelTransitionProps) {
+/** Fills the viewport, and grows its children out of the target's marker each time it opens. */
+export function PanelTransition({
+  isOpen,
+  markerBearingDeg,
+  viewport,
+  children,
+}: PanelTransitionProps) {
   const tracker = useHeadingTracker();
-  const progress = useSharedValue(useReducedMotion() ? 1 : 0);
-  const [origin] = useState(() => {
+  const closedProgress = useReducedMotion() ? 1 : 0;
+  const progress = useSharedValue(closedProgress);
+  const origin = useSharedValue(SCREEN_CENTER);
+  const initialScale = DWELL_RING_SIZE / viewport.width;
+
+  const getMarkerOffset = useEffectEvent(() => {
     const { pose } = tracker.getState();
     const offset =
       pose && markerBearingDeg !== undefined && projectBearing(markerBearingDeg, pose, viewport);
-    return offset && isInViewport(offset, viewport, 0) ? offset : { x: 0, y: 0 };
+    return offset && isInViewport(offset, viewport, 0) ? offset : SCREEN_CENTER;
   });
-  const initialScale = DWELL_RING_SIZE / viewport.width;
 
-  useEffect(() => progress.set(withTiming(1, GROWTH)), [progress]);
+  useLayoutEffect(() => {
+    if (isOpen) origin.set(getMarkerOffset());
+    progress.set(isOpen ? withTiming(1, GROWTH) : closedProgress);
+  }, [closedProgress, isOpen, origin, progress]);
 
   const animatedStyle = useAnimatedStyle(() => ({
     transform: [
-      { translateX: origin.x * (1 - progress.get()) },
-      { translateY: origin.y * (1 - progress.get()) },
+      { translateX: origin.get().x * (1 - progress.get()) },
+      { translateY: origin.get().y * (1 - progress.get()) },
       { scale: interpolate(progress.get(), [0, 1], [initialScale, 1]) },
     ],
   }));
 
   return (
     <Animated.View
-      pointerEvents="box-none"
+      pointerEvents={isOpen ? 'auto' : 'none'}
       style={[StyleSheet.absoluteFill, animatedStyle]}
       testID="panel-transition"
     >

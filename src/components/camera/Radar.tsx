@@ -137,8 +137,6 @@ const useStyles = defineStyles(({ colors }) => ({
   radar: {
     width: RADAR_SIZE,
     height: RADAR_SIZE,
-    // East must stay on the right in a right-to-left locale.
-    direction: 'ltr',
     borderRadius: radii.pill,
     backgroundColor: colors.panel,
     transformOrigin: 'top right',

@@ -7,12 +7,14 @@ import { isWithdrawn, useMemoryQuery } from '@/hooks/useMemoryQuery';
 import { queryKeys } from '@/services/api/queryKeys';
 import type { CaptureMachine } from '@/services/capture/captureMachine';
 
+export type TargetMemory = ReturnType<typeof useTargetMemory>;
+
 /**
  * Loads the target and its first image during aiming, and asks the server again when a capture
- * attempt starts. `capturedMemory` stays null until that reply, which normally arrives during the
+ * attempt starts. A capture `isVerified` only by that reply, which normally arrives during the
  * dwell, so a cached copy of a withdrawn memory is never shown.
  */
-export function useCapturedMemory(memoryId: string, machine: CaptureMachine) {
+export function useTargetMemory(memoryId: string, machine: CaptureMachine) {
   const { queryClient } = useRuntime();
   const query = useMemoryQuery(memoryId, { isPolling: true });
   const { data: memory, error, refetch } = query;
@@ -40,7 +42,8 @@ export function useCapturedMemory(memoryId: string, machine: CaptureMachine) {
 
   const isMemoryWithdrawn = isWithdrawn(query);
   return {
-    capturedMemory: isVerified && !isMemoryWithdrawn && memory ? memory : null,
+    memory: isMemoryWithdrawn ? undefined : memory,
+    isVerified,
     isMemoryWithdrawn,
     loadError: error,
   };
