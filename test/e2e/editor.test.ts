@@ -14,6 +14,7 @@ import {
 import { DEFAULT_TOWN_CENTER } from '../../dev/town';
 import { importTownStreets } from '../../dev/town/importTownStreets';
 import { resolveMediaFixturePath } from '../support/mediaFiles';
+import { waitUntil } from '../support/waitUntil';
 import { setUpApp } from './support/app';
 import {
   addTextItem,
@@ -133,7 +134,14 @@ test('without permissions the pin waits for a tap, and each source offers Settin
   const pinStep = editor.getByText('Place the pin on the map.');
   await pinStep.waitFor();
   await editor.getByTestId('spot-map').click();
-  await pinStep.waitFor({ state: 'detached' });
+  assert.ok(await pinStep.isVisible(), 'A tap on the world map only zooms in.');
+  await waitUntil(
+    async () => {
+      await editor.getByTestId('spot-map').click();
+      return pinStep.isHidden();
+    },
+    { intervalMs: 600 },
+  );
 
   for (const [buttonName, subject] of [
     ['Take photo', 'the camera'],

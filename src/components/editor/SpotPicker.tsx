@@ -1,5 +1,5 @@
 import { isLowAccuracy, type Coordinates } from '@thenabouts/domain';
-import { memo, useEffect, useMemo, useState } from 'react';
+import { memo, useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { GroupedList, Icon, ListRow, RoundButton } from '@/components/common';
@@ -9,20 +9,13 @@ import { LOW_ACCURACY_MESSAGE } from '@/constants/messages';
 import { spacing } from '@/constants/theme';
 import { useRuntime } from '@/contexts/RuntimeContext';
 import { useDraftService } from '@/hooks/editor/useDraftState';
-import { useLocationState, useMapState } from '@/hooks/useAppStores';
-import { useNearbyQuery } from '@/hooks/useNearbyQuery';
+import { useSpotViewport } from '@/hooks/editor/useSpotViewport';
+import { useLocationState } from '@/hooks/useAppStores';
 import { usePalette } from '@/hooks/usePalette';
 import type { DraftSpot } from '@/models/draft';
-import type { MapMarker, MapViewport } from '@/models/map';
-import { WORLD_VIEWPORT } from '@/services/map/viewport';
+import type { MapMarker } from '@/models/map';
 import { selectIsLocationOff } from '@/stores/locationStore';
 import { formatCoordinates } from '@/utils/formatCoordinates';
-
-const STREET_ZOOM = 16;
-
-function frameSpot(center: Coordinates | null | undefined): MapViewport {
-  return center ? { center, zoom: STREET_ZOOM } : WORLD_VIEWPORT;
-}
 
 interface SpotPickerProps {
   draftId: string;
@@ -36,21 +29,10 @@ export const SpotPicker = memo(function SpotPicker({ draftId, spot }: SpotPicker
   const { colors, colorScheme } = usePalette();
   const fix = useLocationState((state) => state.fix);
   const isLocationOff = useLocationState(selectIsLocationOff);
-  const browsedPlace = useMapState((state) => state.browsedPlace);
-  const nearbyCenter = useNearbyQuery().data?.center;
-
-  const [framedCenter, setFramedCenter] = useState<Coordinates | null | undefined>(
-    spot ?? fix ?? browsedPlace ?? nearbyCenter,
+  const { viewport, framePoint, setZoom, isTooFarToPlacePin, zoomToward } = useSpotViewport(
+    spot,
+    fix,
   );
-  if (!spot && fix && framedCenter !== fix) setFramedCenter(fix);
-  const [previousSpot, setPreviousSpot] = useState(spot);
-  if (spot !== previousSpot) {
-    setPreviousSpot(spot);
-    // New coordinates that already have a label come from the server's copy, not from a gesture.
-    const isMoved = spot?.lat !== previousSpot?.lat || spot?.lng !== previousSpot?.lng;
-    if (isMoved && spot?.isLabelResolved) setFramedCenter(spot);
-  }
-  const viewport = useMemo(() => frameSpot(framedCenter), [framedCenter]);
 
   useEffect(() => {
     if (!spot && fix) draftService.moveSpot(draftId, fix);
@@ -64,7 +46,7 @@ export const SpotPicker = memo(function SpotPicker({ draftId, spot }: SpotPicker
   function movePinToUser() {
     if (!fix) return void locationStore.getState().enableLocation();
     movePin(fix);
-    setFramedCenter({ ...fix });
+    framePoint(fix);
   }
 
   const pin: MapMarker | null = spot && {
@@ -90,7 +72,8 @@ export const SpotPicker = memo(function SpotPicker({ draftId, spot }: SpotPicker
           viewport={viewport}
           markers={pin ? [pin] : []}
           overlays={buildPositionOverlays(fix, colors)}
-          onPress={movePin}
+          onPress={isTooFarToPlacePin ? zoomToward : movePin}
+          onMoveEnd={({ zoom }) => setZoom(zoom)}
         />
         {(fix !== null || isLocationOff) && (
           <RoundButton
@@ -107,7 +90,11 @@ export const SpotPicker = memo(function SpotPicker({ draftId, spot }: SpotPicker
         testID="spot-label"
         leading={<Icon name={spot ? 'location' : 'location-outline'} color="accentText" />}
         title={spot ? (spot.placeLabel ?? 'Pinned spot') : 'No pin yet'}
-        subtitle={spot ? formatCoordinates(spot) : 'Zoom in and tap the map to place it.'}
+        subtitle={
+          spot
+            ? formatCoordinates(spot)
+            : `Tap the map to ${isTooFarToPlacePin ? 'zoom in' : 'place it'}.`
+        }
       />
     </GroupedList>
   );

@@ -9,8 +9,10 @@ import { findTextError, isAwaitingChoice, isHeldOnPhone } from '@/services/draft
 
 import { IconNote } from './IconNote';
 
-function describeHeldItem(draft: Draft, item: DraftItem): string {
-  if (isAwaitingChoice(draft) || findTextError(item)) return 'Not uploaded yet';
+function describeUnsentItem(draft: Draft, item: DraftItem, state: ItemState): string {
+  if (state === 'pending') return 'Waiting…';
+  if (state === 'failed' || isAwaitingChoice(draft) || findTextError(item))
+    return 'Not uploaded yet';
   if (isHeldOnPhone(draft)) return 'Uploads when you save';
   return `Uploads once there’s a title${draft.fields.spot ? '' : ' and a pin'}`;
 }
@@ -51,14 +53,14 @@ export function UploadStatus({ draft, item, state }: UploadStatusProps) {
       <IconNote icon="checkmark-circle" iconColor="success" text="Uploaded" style={styles.note} />
     );
   }
-  if (state === 'failed') {
+  if (state === 'failed' && item.failure) {
     return (
       <IconNote icon="alert-circle" textColor="danger" text="Upload failed" style={styles.note} />
     );
   }
   return (
     <AppText variant="detail" color="textSecondary">
-      {state === 'pending' ? 'Waiting…' : describeHeldItem(draft, item)}
+      {describeUnsentItem(draft, item, state)}
     </AppText>
   );
 }
