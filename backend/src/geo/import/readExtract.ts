@@ -2,10 +2,14 @@ import { toCoordinates, type Coordinates } from '@thenabouts/domain';
 
 import { appendToGroup } from '../collections';
 import type { OsmElement, OsmSource } from '../osm/elements';
-import { describePlace, type PlaceDescription } from '../osm/placeTags';
 import { isStreet, isUnderground, isWalkable } from '../osm/streetTags';
 import { NodeIndex } from './nodeIndex';
-import { computeMeanPosition, PlaceCollector, type DistinctPlace } from './placeCollector';
+import {
+  computeMeanPosition,
+  PlaceCollector,
+  type DistinctPlace,
+  type PlaceEntry,
+} from './placeCollector';
 
 /** Bounds the nodes that are kept to locate one named area. */
 const MAX_OUTLINE_SAMPLE_COUNT = 8;
@@ -25,7 +29,7 @@ export interface ExtractContent {
 
 /** A place whose position follows from the nodes `refs`. */
 interface PlaceOutline {
-  place: PlaceDescription;
+  place: PlaceEntry;
   refs: number[];
 }
 
@@ -52,11 +56,14 @@ function sampleRefs(refs: number[]): number[] {
 }
 
 /** The squares, parks and buildings that are mapped as relations, by the id of each member way. */
-async function readMultipolygons(source: OsmSource): Promise<Map<number, Multipolygon[]>> {
+async function readMultipolygons(
+  source: OsmSource,
+  places: PlaceCollector,
+): Promise<Map<number, Multipolygon[]>> {
   const multipolygonsByWayId = new Map<number, Multipolygon[]>();
   await visitElements(source, 'relation', ({ tags, members }) => {
     if (tags?.type !== 'multipolygon') return;
-    const place = describePlace(tags);
+    const place = places.getEntry(tags);
     if (!place) return;
     const multipolygon = { place, refs: [], isStreet: isStreet(tags) };
     for (const { type, ref } of members) {
@@ -66,13 +73,13 @@ async function readMultipolygons(source: OsmSource): Promise<Map<number, Multipo
   return multipolygonsByWayId;
 }
 
-async function readWays(source: OsmSource) {
-  const multipolygonsByWayId = await readMultipolygons(source);
+async function readWays(source: OsmSource, places: PlaceCollector) {
+  const multipolygonsByWayId = await readMultipolygons(source, places);
   const streets: StreetWay[] = [];
   const areas = new Set<PlaceOutline>();
   const lines: PlaceOutline[] = [];
   await visitElements(source, 'way', ({ id, refs, tags = {} }) => {
-    const place = describePlace(tags);
+    const place = places.getEntry(tags);
     if (isStreet(tags)) {
       const name = place?.name ?? null;
       streets.push({
@@ -107,15 +114,14 @@ async function readWays(source: OsmSource) {
  * ever held in memory. The source need not be sorted.
  */
 export async function readExtract(source: OsmSource): Promise<ExtractContent> {
-  const { streets, areas, lines } = await readWays(source);
-  const nodes = new NodeIndex([...streets, ...areas, ...lines]);
   const places = new PlaceCollector();
+  const { streets, areas, lines } = await readWays(source, places);
+  const nodes = new NodeIndex([...streets, ...areas, ...lines]);
   await visitElements(source, 'node', (node) => {
     // Some tools write a node without a location as an out-of-range coordinate.
     if (Math.abs(node.lat) > 90 || Math.abs(node.lon) > 180) return;
     nodes.storeNode(node);
-    const place = node.tags && describePlace(node.tags);
-    if (place) places.addPlace(place, { lat: node.lat, lng: node.lon });
+    if (node.tags) places.getEntry(node.tags)?.positions.push({ lat: node.lat, lng: node.lon });
   });
 
   const getPositions = (refs: number[]): Coordinates[] =>
@@ -125,12 +131,12 @@ export async function readExtract(source: OsmSource): Promise<ExtractContent> {
       .map(toCoordinates);
   for (const { place, refs } of areas) {
     const positions = getPositions(refs);
-    if (positions.length > 0) places.addPlace(place, computeMeanPosition(positions));
+    if (positions.length > 0) place.positions.push(computeMeanPosition(positions));
   }
   for (const { place, refs } of lines) {
     const positions = getPositions(refs);
     const middle = positions[Math.floor(positions.length / 2)];
-    if (middle) places.addPlace(place, middle);
+    if (middle) place.positions.push(middle);
   }
   return { streets, nodes, places: places.listDistinctPlaces() };
 }
