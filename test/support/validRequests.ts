@@ -3,12 +3,12 @@ import { randomUUID } from 'node:crypto';
 import { buildUploadForm, MEMORY_CONTENT } from './memoryActions';
 
 /**
- * One valid request for each endpoint, as {method, route, params, query?, json?, form?}. The first
- * media item of `memory` must be a file, and `file` an image.
+ * One valid request for each endpoint, as {method, route, params, query?, json?, form?}. For the media
+ * endpoints, the first item of `memory` must be a file, and `file` an image.
  */
 export function buildValidRequests({ memory, code, file }) {
   const { id, lat, lng, revision, media } = memory;
-  const fileName = new URL(media[0].url).pathname.split('/').at(-1);
+  const fileName = media[0] && new URL(media[0].url).pathname.split('/').at(-1);
   const rejection = { revision, reason: 'A reason' };
   const partsByEndpoint = {
     'GET /health': {},
@@ -44,7 +44,7 @@ export function buildValidRequests({ memory, code, file }) {
     'GET /geo/search': { query: { q: 'ferry' } },
     'GET /geo/walk': { query: { fromLat: lat, fromLng: lng, toLat: lat + 0.002, toLng: lng } },
   };
-  const params = { id, mediaId: media[0].id, fileName };
+  const params = { id, mediaId: media[0]?.id, fileName };
   return Object.fromEntries(
     Object.entries(partsByEndpoint).map(([endpoint, parts]) => {
       const [method, route] = endpoint.split(' ');

@@ -26,7 +26,7 @@ async function createTarget(endpoint) {
   if (endpoint.endsWith('/submit')) status = 'draft';
   if (/\/(activate|reject)$/.test(endpoint)) status = 'pending';
   const memory = await createMemoryInStatus({ owner: client, moderator: client }, status, {
-    media: [{ kind: 'image', file }],
+    media: endpoint.includes('/media/') ? [{ kind: 'image', file }] : [],
   });
   const request = buildValidRequests({ memory, file, code: '0000-0000-0000' })[endpoint];
   return { client, request };
@@ -42,7 +42,7 @@ function applyMutation(request, mutation) {
 for (const [endpointIndex, endpoint] of backend.endpoints.entries()) {
   test(`${endpoint} answers malformed input without a 5xx`, async () => {
     let target = await createTarget(endpoint);
-    const isRepeatable = !/^DELETE|(sign-out|submit|activate|reject)$/.test(endpoint);
+    const isRepeatable = !/^DELETE|(sign-out|submit|activate|reject|media)$/.test(endpoint);
 
     async function checkMutation(mutation) {
       backend.clock.advance(HOUR_MS);
