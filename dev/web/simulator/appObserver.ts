@@ -1,5 +1,5 @@
 import type { NearbyMemory, Profile } from '@thenabouts/domain';
-import { useEffect } from 'react';
+import { useLayoutEffect } from 'react';
 import { createStore } from 'zustand/vanilla';
 
 import { useRuntime } from '@/contexts/RuntimeContext';
@@ -30,7 +30,7 @@ export function AppObserver() {
   const runtime = useRuntime();
   const selectedMemory = useMapState((state) => state.selectedMemory);
   const profile = useSessionState((state) => state.profile);
-  useEffect(
+  useLayoutEffect(
     () => observedAppStore.setState({ runtime, selectedMemory, profile }),
     [runtime, selectedMemory, profile],
   );
