@@ -148,10 +148,24 @@ test('a failed item has its own retry, and offline media needs a connection', as
   await panel.getByRole('heading', { name: 'Internet connection required' }).waitFor();
   assert.equal(await panel.getByText('Internet connection required').count(), MEDIA.length);
 
-  // New players resume where the old ones were.
+  // New players resume where the old ones were, and start over after the end.
   await simulator.setOnline(true);
-  for (const noun of ['video', 'recording']) {
+  for (const [kind, noun] of [
+    ['audio', 'recording'],
+    ['video', 'video'],
+  ]) {
     await selectPage(page, noun);
-    await waitUntil(async () => (await getSeekBar(page, noun).getAttribute('aria-valuenow')) >= 50);
+    const seekBar = getSeekBar(page, noun);
+    const getPercent = async () => Number(await seekBar.getAttribute('aria-valuenow'));
+    await waitUntil(async () => (await getPercent()) >= 50);
+    await seekBar.click({ position: { x: (await seekBar.boundingBox()).width - 11, y: 20 } });
+    await getButton(panel, `Play ${noun}`).click();
+    await waitUntil(async () => (await readPlayer(page, kind)).positionSec >= DURATION_SEC);
+    await getButton(panel, `Play ${noun}`).click();
+    await waitUntil(async () => (await getPercent()) < 50);
+    await waitForPlayback(page, kind);
   }
+
+  await getButton(page, 'Back').click();
+  await waitForPause(page, 'video');
 });

@@ -8,6 +8,7 @@ import { createMemoryInStatus } from '../support/memoryActions';
 import { waitUntil } from '../support/waitUntil';
 import { setUpApp } from './support/app';
 import { getPin, returnFromBackground } from './support/mapActions';
+import { fastForwardUntilVisible, installPageClock } from './support/pageClock';
 import {
   getButton,
   getQueueRow,
@@ -169,12 +170,14 @@ test('another moderator’s decision and a deletion are shown, and stand', async
   await notice.getByText('A moderator rejected this memory').waitFor();
 });
 
-test('a moderator dismisses reports, and takes a memory down from the map', async () => {
+test('polling finds reports; a moderator dismisses them, and takes a memory down from the map', async () => {
   const memory = await app.createMemory();
+  const { page } = await app.openPage({ role: 'moderator', beforeLoad: installPageClock });
+  await getPin(page, memory).waitFor();
   for (const reason of ['Spam', 'Spam', '<i>Mine</i>']) {
     await expectSuccess(app.backend.visitor.post(`/memories/${memory.id}/report`, { reason }));
   }
-  const { page } = await app.openPage({ role: 'moderator' });
+  await fastForwardUntilVisible(page.getByLabel('Review, 1 waiting'), 5000);
   await openReview(page, memory.title, 'Reported');
   const screen = getReviewScreen(page);
   await screen.getByText(/^2 reports/).waitFor();

@@ -16,7 +16,16 @@ import { ItemPage } from './ItemPage';
 import { PageTabs } from './PageTabs';
 
 const SWIPE_SLOP = 12;
-const PAGE_ANIMATION = { type: 'timing', duration: 260 } as const;
+
+/**
+ * A late frame can have a timestamp before the animation's start. Without the clamp, that negative
+ * `time` moves the offset out of bounds, and the carousel then settles on its first or last page.
+ */
+function easeOutCubic(time: number): number {
+  'worklet';
+  return 1 - (1 - Math.max(0, time)) ** 3;
+}
+const PAGE_ANIMATION = { type: 'timing', duration: 300, easing: easeOutCubic } as const;
 
 /** Leaves two fingers to the pinch, and a vertical drag to scrolling. */
 function configureSwipe(gesture: CarouselPanGesture) {
@@ -56,14 +65,38 @@ export function ItemCarousel({ content, isOverCamera, isHidden }: ItemCarouselPr
     if (isHidden || isVideoOffPage) setPlaybackIndex(null);
   }
 
+  function renderPage(index: number) {
+    const item = media[index];
+    if (!item) return null;
+    return (
+      <ItemPage
+        content={content}
+        item={item}
+        isOverCamera={isOverCamera}
+        // Sound and video can be large, so they load only once their page is shown.
+        shouldLoad={
+          item.kind === 'image'
+            ? Math.abs(index - activeIndex) <= (isHidden ? 0 : 1)
+            : index === activeIndex && !isHidden
+        }
+        zoomState={{
+          isZoomed: zoomedIndex === index,
+          onZoomedChange: (isZoomed) => setZoomedIndex(isZoomed ? index : null),
+        }}
+        hasPlaybackFocus={playbackIndex === index}
+        onRequestPlaybackFocus={() => setPlaybackIndex(index)}
+      />
+    );
+  }
+
   return (
     <View style={styles.container}>
       <View testID="content-pages" style={styles.stage} onLayout={handleLayout}>
         {pageSize && (
           <Carousel
             ref={carousel}
-            data={[...media]}
-            keyExtractor={({ id }) => id}
+            // Ids, since new item objects from a reload would undo a swipe that is in progress.
+            data={media.map(({ id }) => id)}
             loop={false}
             overscrollEnabled={false}
             scrollEnabled={media.length > 1 && zoomedIndex === null}
@@ -73,27 +106,7 @@ export function ItemCarousel({ content, isOverCamera, isHidden }: ItemCarouselPr
             progress={progress}
             onConfigurePanGesture={configureSwipe}
             style={{ position: 'absolute', ...pageSize }}
-            renderItem={({ item, index }) => (
-              <View style={styles.page}>
-                <ItemPage
-                  content={content}
-                  item={item}
-                  isOverCamera={isOverCamera}
-                  // Sound and video can be large, so they load only once their page is shown.
-                  shouldLoad={
-                    item.kind === 'image'
-                      ? Math.abs(index - activeIndex) <= (isHidden ? 0 : 1)
-                      : index === activeIndex && !isHidden
-                  }
-                  zoomState={{
-                    isZoomed: zoomedIndex === index,
-                    onZoomedChange: (isZoomed) => setZoomedIndex(isZoomed ? index : null),
-                  }}
-                  hasPlaybackFocus={playbackIndex === index}
-                  onRequestPlaybackFocus={() => setPlaybackIndex(index)}
-                />
-              </View>
-            )}
+            renderItem={({ index }) => <View style={styles.page}>{renderPage(index)}</View>}
           />
         )}
       </View>
