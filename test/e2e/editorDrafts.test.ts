@@ -20,6 +20,7 @@ import {
   getEditorField,
   getOwnMemoryRow,
   openNewMemory,
+  openOwnMemory,
   saveChanges,
   submitMemory,
   waitForOwnMemory,
@@ -106,7 +107,7 @@ test('a rejected memory keeps its reason, and a conflict lets the owner choose',
   await getEditor(page).getByText(REJECT_REASON).waitFor();
 });
 
-test('changes to an active memory stay on the phone until they are saved or discarded', async () => {
+test('an active memory shows on the map, and its changes wait to be saved or discarded', async () => {
   const photo = await createPhotoPayload();
   const original = await app.createMemory({
     title: TITLE,
@@ -114,6 +115,9 @@ test('changes to an active memory stay on the phone until they are saved or disc
     media: [{ kind: 'image', file: photo.buffer }],
   });
   const { page, relaunchApp, client } = await openPhone();
+  await openOwnMemory(page, TITLE);
+  await page.getByRole('button', { name: 'Show on map' }).click();
+  await page.getByTestId('memory-footer').getByText(TITLE).waitFor();
   await editOwnMemory(page, TITLE);
   await fillMemory(page, { title: 'Second thoughts' });
   await relaunchApp();
