@@ -20,11 +20,17 @@ import { formatDistance, joinDetails } from '@/utils/format';
 
 import { YearTile } from './YearTile';
 
+interface NearbyResultsProps {
+  /** A hidden list ignores fixes: rendering its rows would cost camera mode a frame for each. */
+  isHidden: boolean;
+  onSelect: (memory: NearbyMemory) => void;
+}
+
 /** The list of memories around the user or the browsed place, or the reason why there is none. */
-export function NearbyResults({ onSelect }: { onSelect: (memory: NearbyMemory) => void }) {
+export function NearbyResults({ isHidden, onSelect }: NearbyResultsProps) {
   const { data: nearbyList, error, refetch } = useNearbyQuery();
   const { addMemory } = useMemoryNavigation();
-  const fix = useLocationState((state) => state.fix);
+  const fix = useLocationState((state) => (isHidden ? null : state.fix));
   const isLocationOff = useLocationState(selectIsLocationOff);
   const browsedPlace = useMapState((state) => state.browsedPlace);
 

@@ -1,5 +1,5 @@
 import { BottomSheetScrollView, type default as BottomSheet } from '@gorhom/bottom-sheet';
-import { useEffect, useRef, useState } from 'react';
+import { memo, useEffect, useRef, useState } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 
 import { RoundButton } from '@/components/common';
@@ -25,7 +25,11 @@ interface NearbySheetProps {
   onSettle: (topY: number) => void;
 }
 
-export function NearbySheet({ isHidden, hasMessage, onSettle }: NearbySheetProps) {
+export const NearbySheet = memo(function NearbySheet({
+  isHidden,
+  hasMessage,
+  onSettle,
+}: NearbySheetProps) {
   const sheet = useRef<BottomSheet>(null);
   const { mapStore } = useRuntime();
   const { addMemory } = useMemoryNavigation();
@@ -75,13 +79,13 @@ export function NearbySheet({ isHidden, hasMessage, onSettle }: NearbySheetProps
               }}
             />
           ) : (
-            <NearbyResults onSelect={mapStore.getState().selectMemory} />
+            <NearbyResults isHidden={isHidden} onSelect={mapStore.getState().selectMemory} />
           )}
         </BottomSheetScrollView>
       </MapSheet>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   layer: { position: 'absolute', inset: 0, pointerEvents: 'box-none' },

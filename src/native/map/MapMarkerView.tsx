@@ -1,6 +1,6 @@
 import { Marker, ViewAnnotation, type ViewAnnotationRef } from '@maplibre/maplibre-react-native';
 import { toLngLat } from '@thenabouts/domain';
-import { useEffect, useRef, useState } from 'react';
+import { memo, useEffect, useRef, useState } from 'react';
 import { View, type NativeSyntheticEvent } from 'react-native';
 
 import type { MapMarker } from '@/models/map';
@@ -9,7 +9,12 @@ import { wrapLngLat } from './wrapLngLat';
 
 const PRESS_ACTIONS = [{ name: 'activate' }];
 
-export function MapMarkerView({ marker, zIndex }: { marker: MapMarker; zIndex: number }) {
+interface MapMarkerViewProps {
+  marker: MapMarker;
+  zIndex: number;
+}
+
+export const MapMarkerView = memo(function MapMarkerView({ marker, zIndex }: MapMarkerViewProps) {
   const { id, coordinates, anchor, element, accessibilityLabel, onPress, onDragEnd } = marker;
   const annotationRef = useRef<ViewAnnotationRef>(null);
   const [hasSize, setHasSize] = useState(false);
@@ -58,4 +63,4 @@ export function MapMarkerView({ marker, zIndex }: { marker: MapMarker; zIndex: n
       {content}
     </ViewAnnotation>
   );
-}
+});

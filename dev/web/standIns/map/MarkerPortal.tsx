@@ -1,5 +1,5 @@
 import { Marker, type Map as MapLibreMap } from 'maplibre-gl';
-import { useEffect, useEffectEvent, useMemo } from 'react';
+import { memo, useEffect, useEffectEvent, useMemo } from 'react';
 import { createPortal } from 'react-dom';
 
 import type { MapMarker } from '@/models/map';
@@ -10,7 +10,7 @@ interface MarkerPortalProps {
   zIndex: number;
 }
 
-export function MarkerPortal({ map, marker, zIndex }: MarkerPortalProps) {
+export const MarkerPortal = memo(function MarkerPortal({ map, marker, zIndex }: MarkerPortalProps) {
   const { id, anchor, coordinates, element, accessibilityLabel, onPress, onDragEnd } = marker;
   const { lat, lng } = coordinates;
   const isDraggable = onDragEnd !== undefined;
@@ -54,4 +54,4 @@ export function MarkerPortal({ map, marker, zIndex }: MarkerPortalProps) {
     ),
     mapMarker.getElement(),
   );
-}
+});
