@@ -17,7 +17,7 @@ export function waitForFailedJob({ database }, taskName) {
   return waitUntil(async () => {
     const { rows } = await database.pool.query(
       `select extract(epoch from run_at - now())::float as "retryDelayS" from graphile_worker.jobs
-       where task_identifier = $1 and last_error is not null`,
+       where task_identifier = $1 and last_error is not null and attempts < max_attempts`,
       [taskName],
     );
     return rows[0];

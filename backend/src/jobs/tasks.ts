@@ -1,10 +1,10 @@
 import { parseCronItems, type TaskList } from 'graphile-worker';
 
-import { deleteExpiredRecords } from '../auth/deleteExpiredRecords';
 import type { Dependencies } from '../dependencies';
 import { deleteOrphanedFiles } from '../media/deleteOrphanedFiles';
 import { sendDecisionMail } from '../moderation/decisionMail';
 import { sendModeratorDigests } from '../moderation/moderatorDigest';
+import { deleteExpiredRecords } from './deleteExpiredRecords';
 import { DIGEST_JOB_OPTIONS } from './enqueueJob';
 
 export function createTaskList(dependencies: Dependencies): TaskList {

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { after, before, beforeEach, test } from 'node:test';
 
-import { deleteExpiredRecords } from '../../../backend/src/auth/deleteExpiredRecords';
+import { deleteExpiredRecords } from '../../../backend/src/jobs/deleteExpiredRecords';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../../backend/src/duration';
 import { createClient, expectError, expectSuccess } from '../../support/httpClient';
 import { extractSignInCode } from '../../support/smtpSink';
@@ -128,11 +128,15 @@ test('the cleanup job removes expired records and keeps current ones', async () 
   backend.clock.advance(91 * DAY_MS);
   await backend.signIn();
   await requestCode('current@example.org');
+  await backend.database.pool.query(`
+    select graphile_worker.add_job('unknownTask');
+    select graphile_worker.permanently_fail_jobs(array[(graphile_worker.add_job('unknownTask')).id])`);
 
   await deleteExpiredRecords(backend.dependencies);
   const { rows } = await backend.database.pool.query(`select
     (select count(*) from sessions) as sessions,
     (select count(*) from sign_in_codes) as codes,
-    (select count(*) from rate_limits) as counters`);
-  assert.deepEqual(rows, [{ sessions: 1, codes: 1, counters: 2 }]);
+    (select count(*) from rate_limits) as counters,
+    (select count(*) from graphile_worker.jobs where task_identifier = 'unknownTask') as jobs`);
+  assert.deepEqual(rows, [{ sessions: 1, codes: 1, counters: 2, jobs: 1 }]);
 });
