@@ -42,6 +42,24 @@ export function withOwnedMemory<Result>(
   });
 }
 
+/** Gives a memory whose visible content has changed its next status and a new revision. */
+export function applyEditTransition(
+  transaction: DatabaseTransaction,
+  edit: { before: StoredMemory; edited: StoredMemory; owner: ProfileRow; now: Date },
+): Promise<StoredMemory> {
+  const { before, edited, owner, now } = edit;
+  return applyTransition(transaction, before, {
+    toStatus: getNextStatus(before.status, 'edit'),
+    now,
+    changes: {
+      revision: sql`nextval('memory_revisions')`,
+      authorName: owner.displayName,
+      mediaKinds: listMediaKinds(edited.media),
+      lastReviewedSnapshot: detachReusedMediaIds(before, edited),
+    },
+  });
+}
+
 /**
  * Every write of an owner to a memory's content or media goes through here. If `writeChanges`
  * alters what a visitor would see, the memory takes a new revision and its next status in the same
@@ -59,16 +77,8 @@ export function editMemory(
       return { before, after: edited };
     }
     if (isSubmitted(before.status)) assertSubmitRequirements(edited);
-    const after = await applyTransition(transaction, before, {
-      toStatus: getNextStatus(before.status, 'edit'),
-      now: dependencies.clock.now(),
-      changes: {
-        revision: sql`nextval('memory_revisions')`,
-        authorName: owner.displayName,
-        mediaKinds: listMediaKinds(edited.media),
-        lastReviewedSnapshot: detachReusedMediaIds(before, edited),
-      },
-    });
+    const now = dependencies.clock.now();
+    const after = await applyEditTransition(transaction, { before, edited, owner, now });
     return { before, after };
   });
 }

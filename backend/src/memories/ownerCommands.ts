@@ -12,7 +12,12 @@ import type { DatabaseTransaction } from '../database/database';
 import type { Dependencies } from '../dependencies';
 import { HttpError } from '../http/httpError';
 import { applyTransition } from './applyTransition';
-import { assertSubmitRequirements, editMemory, withOwnedMemory } from './editMemory';
+import {
+  applyEditTransition,
+  assertSubmitRequirements,
+  editMemory,
+  withOwnedMemory,
+} from './editMemory';
 import type { MemoryTarget } from './memoryAccess';
 import { findMemory, type StoredMemory } from './memoryQueries';
 
@@ -86,7 +91,13 @@ export function submitMemory(
   dependencies: Dependencies,
   target: MemoryTarget,
 ): Promise<StoredMemory> {
-  return withOwnedMemory(dependencies, target, async (transaction, memory, owner) => {
+  return withOwnedMemory(dependencies, target, async (transaction, stored, owner) => {
+    const now = dependencies.clock.now();
+    // A new author name is a correction too: the rejection may have been for the name.
+    const memory =
+      stored.status === 'rejected' && stored.authorName !== owner.displayName
+        ? await applyEditTransition(transaction, { before: stored, edited: stored, owner, now })
+        : stored;
     const toStatus = getNextStatus(memory.status, 'submit');
     if (!toStatus) {
       throw new HttpError(
@@ -104,7 +115,7 @@ export function submitMemory(
       .execute();
     return applyTransition(transaction, memory, {
       toStatus,
-      now: dependencies.clock.now(),
+      now,
       changes: { authorName: owner.displayName },
     });
   });

@@ -80,6 +80,20 @@ test('submit copies the current display name', async () => {
   assert.equal((await expectSuccess(sendSubmit(id))).authorName, 'Marta');
 });
 
+test('a rejected memory can be resubmitted with only a new author name', async () => {
+  const { id, revision } = await createMemory('rejected');
+  await expectError(sendSubmit(id), 409, 'wrong_status');
+  await expectSuccess(roles.owner.patch('/me', { displayName: 'Marta' }));
+  const { status, authorName, rejectReason } = await expectSuccess(sendSubmit(id));
+  assert.deepEqual([status, authorName, rejectReason], ['pending', 'Marta', null]);
+
+  await expectError(sendDecision(id, 'activate', { revision }), 409, 'stale_revision');
+  await expectError(sendDecision(id, 'activate'), 409, 'stale_revision');
+  const history = await expectSuccess(roles.owner.get(`/memories/${id}/history`));
+  const statuses = history.map(({ toStatus }) => toStatus);
+  assert.deepEqual(statuses, ['pending', 'rejected', 'draft', 'pending']);
+});
+
 test('the reason stays until resubmission, and the history keeps it', async () => {
   const rejected = await createMemory('rejected');
   const { id } = rejected;

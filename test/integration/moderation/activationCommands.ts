@@ -84,6 +84,9 @@ export const ACTIONS = {
     const reply = await owner.post(`/memories/${model.id}/submit`);
     const { memory } = model;
     if (!memory) return assertOutcome(reply, 'not_found');
+    if (memory.status === 'rejected' && memory.content.authorName !== model.displayName) {
+      Object.assign(memory, { status: 'draft', version: ++model.versionCount });
+    }
     if (memory.status !== 'draft') return assertOutcome(reply, 'wrong_status');
     if (!isSubmittable(memory.content)) return assertOutcome(reply, 'rule_not_met');
     assertOutcome(reply, 'ok');
