@@ -63,12 +63,17 @@ function createBisector(edge: Segment, otherEdge: Segment): HalfPlane {
   return (point) => measureLeftDistance(otherEdge, point) - measureLeftDistance(edge, point);
 }
 
+/** Whether `nextEdge` turns left from `edge` by about 45° to 135°. */
 function isSharpCorner(edge: Segment, nextEdge: Segment): boolean {
-  return edge[1] === nextEdge[0] && measureLeftDistance(edge, offsetPoint(nextEdge, 1, 0)) > 0.7;
+  return (
+    measureLeftDistance(edge, offsetPoint(nextEdge, 1, 0)) -
+      measureLeftDistance(edge, nextEdge[0]) >
+    0.7
+  );
 }
 
-/** Keeps two terraces apart. A sharp corner belongs to the terrace that starts there. */
-function createTerraceLimit(edge: Segment, otherEdge: Segment): HalfPlane {
+/** Keeps two rows of buildings apart. A sharp corner belongs to the row that starts there. */
+function createRowLimit(edge: Segment, otherEdge: Segment): HalfPlane {
   if (isSharpCorner(otherEdge, edge)) return (point) => measureLeftDistance(otherEdge, point);
   if (isSharpCorner(edge, otherEdge)) {
     return (point) => measureLeftDistance(otherEdge, point) - MAX_TERRACE_DEPTH_M;
@@ -76,8 +81,7 @@ function createTerraceLimit(edge: Segment, otherEdge: Segment): HalfPlane {
   return createBisector(edge, otherEdge);
 }
 
-function createTerrace(edge: Segment, otherEdges: Segment[], random: RandomGenerator) {
-  const limits = otherEdges.map((otherEdge) => createTerraceLimit(edge, otherEdge));
+function createTerrace(edge: Segment, limits: HalfPlane[], random: RandomGenerator) {
   return divideEdge(edge, 15, random)
     .map((lot, index) => {
       const depthM = index === 0 ? MAX_TERRACE_DEPTH_M : random(11, MAX_TERRACE_DEPTH_M);
@@ -87,8 +91,7 @@ function createTerrace(edge: Segment, otherEdges: Segment[], random: RandomGener
     .filter(({ footprint }) => measureArea(footprint) > MIN_FOOTPRINT_AREA_M2);
 }
 
-function createHouses(edge: Segment, otherEdges: Segment[], random: RandomGenerator) {
-  const limits = otherEdges.map((otherEdge) => createTerraceLimit(edge, otherEdge));
+function createHouses(edge: Segment, limits: HalfPlane[], random: RandomGenerator) {
   return divideEdge(edge, 21, random)
     .map(([startM, endM]) =>
       createBuilding(edge, [startM + 2, endM - random(3, 6)], random(9, 14), random(2, 3)),
@@ -108,7 +111,11 @@ export function createBlockBuildings(block: PlanArea, random: RandomGenerator): 
   );
   return edges.flatMap((edge) => {
     const otherEdges = edges.filter((otherEdge) => otherEdge !== edge);
-    return createRow(edge, otherEdges, random);
+    return createRow(
+      edge,
+      otherEdges.map((otherEdge) => createRowLimit(edge, otherEdge)),
+      random,
+    );
   });
 }
 
