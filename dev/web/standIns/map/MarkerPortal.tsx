@@ -1,5 +1,5 @@
 import { Marker, type Map as MapLibreMap } from 'maplibre-gl';
-import { memo, useEffect, useEffectEvent, useMemo } from 'react';
+import { memo, useEffect, useMemo } from 'react';
 import { createPortal } from 'react-dom';
 
 import type { MapMarker } from '@/models/map';
@@ -23,23 +23,22 @@ export const MarkerPortal = memo(function MarkerPortal({ map, marker, zIndex }: 
     return new Marker({ element: container, anchor, draggable: isDraggable });
   }, [anchor, isDraggable]);
 
-  const reportDragEnd = useEffectEvent(() => {
-    const position = mapMarker.getLngLat().wrap();
-    onDragEnd?.({ lat: position.lat, lng: position.lng });
-  });
-
   useEffect(() => void mapMarker.setLngLat({ lat, lng }), [mapMarker, lat, lng]);
   useEffect(
     () => mapMarker.getElement().style.setProperty('z-index', String(zIndex)),
     [mapMarker, zIndex],
   );
   useEffect(() => {
-    const subscription = mapMarker.addTo(map).on('dragend', () => reportDragEnd());
-    return () => {
-      subscription.unsubscribe();
-      mapMarker.remove();
-    };
+    mapMarker.addTo(map);
+    return () => void mapMarker.remove();
   }, [map, mapMarker]);
+  useEffect(() => {
+    const subscription = mapMarker.on('dragend', () => {
+      const position = mapMarker.getLngLat().wrap();
+      onDragEnd?.({ lat: position.lat, lng: position.lng });
+    });
+    return () => subscription.unsubscribe();
+  }, [mapMarker, onDragEnd]);
 
   const attributes = { 'aria-label': accessibilityLabel, 'data-testid': `map-marker-${id}` };
   return createPortal(
