@@ -107,6 +107,16 @@ test('a rejected memory keeps its reason, and a conflict lets the owner choose',
   await getEditor(page).getByText(REJECT_REASON).waitFor();
 });
 
+test('a new author name is enough to submit a rejected memory again', async () => {
+  const { id } = await app.createMemory({ status: 'rejected', title: TITLE });
+  const { page, client } = await openPhone();
+  await editOwnMemory(page, TITLE);
+  await fillMemory(page, { authorName: 'A neighbour' });
+  await submitMemory(page);
+  const { status, authorName } = (await client.get(`/memories/${id}`)).body;
+  assert.deepEqual([status, authorName], ['pending', 'A neighbour']);
+});
+
 test('an active memory shows on the map, and its changes wait to be saved or discarded', async () => {
   const photo = await createPhotoPayload();
   const original = await app.createMemory({

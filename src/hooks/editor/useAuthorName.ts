@@ -18,6 +18,7 @@ export function useAuthorName() {
 
   return {
     value,
+    validName: name,
     setValue: setEditedName,
     validationMessage: error?.issues[0]?.message ?? null,
     saveErrorMessage: mutation.error && name !== savedName ? getErrorMessage(mutation.error) : null,

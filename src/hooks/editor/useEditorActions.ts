@@ -43,7 +43,7 @@ export function useEditorActions(draft: Draft, authorName: AuthorName) {
 
   return {
     missingSteps: [
-      ...listMissingSteps(draft, syncFailure),
+      ...listMissingSteps(draft, syncFailure, authorName.validName),
       ...(authorName.validationMessage ? [authorName.validationMessage] : []),
     ],
     submission,

@@ -74,12 +74,19 @@ function listContentProblems({ fields, items, conflictKeys, isDeletedElsewhere }
 }
 
 /** What the owner has to do, or wait for, before Submit or before saving a submitted memory. */
-export function listMissingSteps(draft: Draft, syncFailure: SyncFailure | undefined): string[] {
+export function listMissingSteps(
+  draft: Draft,
+  syncFailure: SyncFailure | undefined,
+  authorName = draft.serverCopy?.authorName,
+): string[] {
   const countItems = (state: ItemState) =>
     draft.items.filter((item) => getItemState(draft, item, syncFailure) === state).length;
   const failedCount = countItems('failed');
   const pendingCount = isSubmittedDraft(draft) ? 0 : countItems('pending');
-  const isUnchangedRejection = draft.serverCopy?.status === 'rejected' && !hasUnsentChanges(draft);
+  const isUnchangedRejection =
+    draft.serverCopy?.status === 'rejected' &&
+    draft.serverCopy.authorName === authorName &&
+    !hasUnsentChanges(draft);
   const steps = [
     ...listContentProblems(draft),
     draft.isPicking && 'Finish adding your photo, video or recording.',

@@ -138,7 +138,7 @@ export function createSyncEngine(
         await runPass(id);
         const draft = getOwnDraft(id);
         if (!draft || hasUnsentChanges(draft)) return false;
-        if (draft.serverCopy?.status !== 'draft') return isSubmittedDraft(draft);
+        if (isSubmittedDraft(draft)) return true;
         // A removed item whose aborted upload completes after this is still deleted.
         setApprovedStatus(id, 'pending');
         try {
