@@ -50,6 +50,20 @@ function completeRouteSchema({ schema, url, config }: RouteOptions): FastifySche
   };
 }
 
+interface RequestBody {
+  content: Record<string, { schema: { required?: string[] } }>;
+}
+
+/** A `JSON.stringify` replacer that corrects the generator's output. */
+function correctDocumentEntry(key: string, value: unknown): unknown {
+  // Each named schema also gets an "Input" variant, which no request uses.
+  if (key.endsWith('Input')) return undefined;
+  if (key !== 'requestBody') return value;
+  // The server reads an absent body as `{}`, so a body without a required field is optional.
+  const { content } = value as RequestBody;
+  return { required: Object.values(content).some(({ schema }) => schema.required), content };
+}
+
 /** Returns the OpenAPI document, as JSON, of the schemas that the routes validate with. */
 export async function generateOpenApiJson(): Promise<string> {
   z.globalRegistry
@@ -78,9 +92,5 @@ export async function generateOpenApiJson(): Promise<string> {
   await server.ready();
   const document = server.swagger();
   await server.close();
-
-  // Each named schema also gets an "Input" variant, which no request uses.
-  const omitInputVariant = (key: string, value: unknown) =>
-    key.endsWith('Input') ? undefined : value;
-  return `${JSON.stringify(document, omitInputVariant, 2)}\n`;
+  return `${JSON.stringify(document, correctDocumentEntry, 2)}\n`;
 }

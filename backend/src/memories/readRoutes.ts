@@ -4,6 +4,7 @@ import { getBearerToken, requireProfile } from '../auth/authentication';
 import type { RoutePlugin } from '../dependencies';
 import { HttpError } from '../http/httpError';
 import { idParamsSchema } from '../http/schemas';
+import { attachReports } from '../moderation/reports';
 import { canReadPrivateFields, requireVisibleMemory } from './memoryAccess';
 import { findMemory, selectMemories } from './memoryQueries';
 import { serializeMemory } from './serializeMemory';
@@ -27,7 +28,8 @@ export const readRoutes: RoutePlugin = (server, dependencies, done) => {
       const memory = await findMemory(database, params.id);
       // An owner whose session expired is asked to sign in, not told that the memory is gone.
       if (memory?.status !== 'active' && getBearerToken(request)) requireProfile(request);
-      return serializeMemory(dependencies, requireVisibleMemory(memory, profile), profile);
+      const fields = serializeMemory(dependencies, requireVisibleMemory(memory, profile), profile);
+      return profile?.isModerator ? (await attachReports(database, [fields]))[0] : fields;
     },
   );
 

@@ -81,6 +81,13 @@ export const memorySchema = storedContentSchema.extend({
     .nullable()
     .optional()
     .describe('For moderators only. Null before the first decision.'),
+  reportCount: z.int().optional().describe('The number of open reports. Sent with `reports`.'),
+  reports: z
+    .array(z.object({ reason: z.string(), count: z.int(), lastReportedAt: timestampSchema }))
+    .optional()
+    .describe(
+      'Open reports by reason, most frequent first. For moderators only, in a read of one memory and in the reported list.',
+    ),
 });
 export type Memory = z.infer<typeof memorySchema>;
 

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import { TEXT_LIMITS } from '../limits';
-import { createTextSchema, revisionSchema, timestampSchema } from './fields';
+import { createTextSchema, revisionSchema } from './fields';
 import { memorySchema } from './memory';
 
 export const reasonSchema = createTextSchema('A reason', TEXT_LIMITS.reason);
@@ -12,10 +12,5 @@ export const rejectionRequestSchema = activationRequestSchema.extend({ reason: r
 export type RejectionRequest = z.infer<typeof rejectionRequestSchema>;
 export const reportRequestSchema = z.object({ reason: reasonSchema });
 
-export const reportedMemorySchema = memorySchema.extend({
-  reportCount: z.int(),
-  reports: z
-    .array(z.object({ reason: z.string(), count: z.int(), lastReportedAt: timestampSchema }))
-    .describe('Open reports grouped by reason, most frequent first.'),
-});
+export const reportedMemorySchema = memorySchema.required({ reportCount: true, reports: true });
 export type ReportedMemory = z.infer<typeof reportedMemorySchema>;

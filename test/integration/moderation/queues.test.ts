@@ -80,8 +80,17 @@ test('reports are grouped by reason, and leave the memory active until a moderat
   const groups = reports.map(({ reason, count }) => `${count} ${reason}`);
   assert.deepEqual(groups, [`2 ${frequentReason}`, '1 Spam']);
 
+  async function readReportFields(client) {
+    const memory = await expectSuccess(client.get(`/memories/${id}`));
+    return [memory.reportCount, memory.reports];
+  }
+  assert.deepEqual(await readReportFields(roles.moderator), [3, reports]);
+  assert.deepEqual(await readReportFields(roles.owner), [undefined, undefined]);
+  assert.deepEqual(await readReportFields(roles.visitor), [undefined, undefined]);
+
   await moderateMemory(id, 'dismiss-reports');
   assert.deepEqual(await listReported(), []);
+  assert.deepEqual(await readReportFields(roles.moderator), [0, []]);
   await expectSuccess(roles.visitor.get(`/memories/${id}`));
 });
 
