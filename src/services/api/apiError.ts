@@ -29,6 +29,13 @@ export function createNetworkError(): ApiError {
   return new ApiError('network', 'Can’t reach Thenabouts. Check your connection and try again.');
 }
 
+function isTimeout(error: AxiosError): boolean {
+  if (error.code === AxiosError.ECONNABORTED || error.code === AxiosError.ETIMEDOUT) return true;
+  // React Native reports OkHttp's call timeout as a network error, with its message as the body.
+  const request = error.request as XMLHttpRequest | undefined;
+  return error.code === AxiosError.ERR_NETWORK && request?.responseText === 'timeout';
+}
+
 /**
  * Maps a rejection of axios. A reply that is not the API's own, as from a proxy or a captive
  * portal, counts as a network failure, so that its status cannot end a session or discard a draft.
@@ -36,9 +43,7 @@ export function createNetworkError(): ApiError {
 export function toApiError(error: unknown): ApiError {
   if (!isAxiosError(error)) return createNetworkError();
   if (error.code === AxiosError.ERR_CANCELED) return new ApiError('cancelled', 'Cancelled.');
-  if (error.code === AxiosError.ECONNABORTED || error.code === AxiosError.ETIMEDOUT) {
-    return createTimeoutError();
-  }
+  if (isTimeout(error)) return createTimeoutError();
   const body = errorBodySchema.safeParse(error.response?.data);
   if (!error.response || !body.success) return createNetworkError();
   return new ApiError(body.data.code as ErrorCode, body.data.message, error.response.status);
