@@ -8,7 +8,7 @@ import { camera } from './camera';
 import { connectivity } from './connectivity';
 import { haptics } from './haptics';
 import { lifecycle } from './lifecycle';
-import { links } from './links';
+import { createLinks } from './links';
 import { location } from './location';
 import { createMapView } from './map/createMapView';
 import { audioRecorder } from './media/audioRecorder';
@@ -40,7 +40,7 @@ export function createNativeServices({ apiUrl, mapboxToken }: BuildSettings): Pl
     lifecycle,
     screenReader,
     haptics,
-    links,
+    links: createLinks(keyValueStorage),
     createUuid: randomUUID,
   };
 }

@@ -3,29 +3,35 @@ import * as Linking from 'expo-linking';
 import { Platform } from 'react-native';
 
 import type { ExternalLinks } from '@/models/device';
+import type { KeyValueStorage } from '@/models/storage';
 
 import { buildDrivingUrls } from './drivingUrls';
 
-/** A sign-in link works once, so a listener that subscribes later does not receive it again. */
-let hasReportedLaunchUrl = false;
+const LAUNCH_URL_KEY = 'links.reportedLaunchUrl';
 
-export const links: ExternalLinks = {
-  watchIncomingUrls: (listener) => {
-    let isActive = true;
-    void Linking.getInitialURL().then((url) => {
-      if (!isActive || !url || hasReportedLaunchUrl) return;
-      hasReportedLaunchUrl = true;
-      listener(url);
-    });
-    const subscription = Linking.addEventListener('url', ({ url }) => listener(url));
-    return () => {
-      isActive = false;
-      subscription.remove();
-    };
-  },
-  openUrl: async (url) => void (await Linking.openURL(url)),
-  listDrivingUrls: (destination) =>
-    buildDrivingUrls(Platform.OS === 'ios' ? 'ios' : 'android', destination),
-  openSettings: Linking.openSettings,
-  copyText: async (text) => void (await setStringAsync(text)),
-};
+/**
+ * Each launch URL is reported once, because a sign-in link works once. Android repeats the URL when
+ * it restores a task in a new process, and can launch a new task, with a new URL, in the old one.
+ */
+export function createLinks(storage: KeyValueStorage): ExternalLinks {
+  return {
+    watchIncomingUrls: (listener) => {
+      let isActive = true;
+      void Linking.getInitialURL().then((url) => {
+        if (!isActive || !url || url === storage.getString(LAUNCH_URL_KEY)) return;
+        storage.set(LAUNCH_URL_KEY, url);
+        listener(url);
+      });
+      const subscription = Linking.addEventListener('url', ({ url }) => listener(url));
+      return () => {
+        isActive = false;
+        subscription.remove();
+      };
+    },
+    openUrl: async (url) => void (await Linking.openURL(url)),
+    listDrivingUrls: (destination) =>
+      buildDrivingUrls(Platform.OS === 'ios' ? 'ios' : 'android', destination),
+    openSettings: Linking.openSettings,
+    copyText: async (text) => void (await setStringAsync(text)),
+  };
+}

@@ -9,7 +9,7 @@ import { createMMKV } from 'react-native-mmkv';
 
 import { haptics } from '@/native/haptics';
 import { lifecycle } from '@/native/lifecycle';
-import { links } from '@/native/links';
+import { createLinks } from '@/native/links';
 import { screenReader } from '@/native/screenReader';
 import { createTokenStorage } from '@/native/tokenStorage';
 
@@ -88,6 +88,8 @@ test('a haptic intent plays its feedback type, and a failure is ignored', async 
 });
 
 describe('links', () => {
+  const links = createLinks(createMMKV());
+
   test('the launch URL is reported once, to a listener that is still subscribed', async () => {
     Linking.getInitialURL.mockResolvedValue('thenabouts://sign-in?code=A');
     Linking.addEventListener.mockReturnValue({ remove: jest.fn() });
@@ -100,6 +102,21 @@ describe('links', () => {
       'thenabouts://sign-in?code=A',
       'thenabouts://sign-in?code=B',
     ]);
+  });
+
+  test('a new task reports its launch URL, and a task restored in a new process does not', async () => {
+    const storage = createMMKV();
+    const [firstProcess, secondProcess] = [createLinks(storage), createLinks(storage)];
+    for (const [processLinks, url] of [
+      [firstProcess, 'thenabouts://C'],
+      [firstProcess, 'thenabouts://D'],
+      [secondProcess, 'thenabouts://D'],
+    ]) {
+      Linking.getInitialURL.mockResolvedValue(url);
+      processLinks.watchIncomingUrls(listener);
+      await advanceTime();
+    }
+    expect(listReportedValues()).toEqual(['thenabouts://C', 'thenabouts://D']);
   });
 
   test('the first driving URL opens the platform’s map application in driving mode', () => {

@@ -1,12 +1,11 @@
 import mapboxLogo from '@iconify-icons/logos/mapbox';
+import { openURL } from 'expo-linking';
 import { View } from 'react-native';
 import { SvgXml } from 'react-native-svg';
 
 import { AppText, Touchable } from '@/components/common';
 import { radii, sizes, spacing } from '@/constants/theme';
 import { defineStyles, usePalette } from '@/hooks/usePalette';
-
-import { links } from '../links';
 
 const LINE_HEIGHT = 16;
 const HIT_SLOP = {
@@ -23,7 +22,7 @@ const ATTRIBUTION_LINKS = [
 ];
 
 function openLink(url: string) {
-  links.openUrl(url).catch((error: unknown) => console.warn(`Cannot open "${url}".`, error));
+  openURL(url).catch((error: unknown) => console.warn(`Cannot open "${url}".`, error));
 }
 
 /** The logo and links that Mapbox's terms require on every map. */
