@@ -11,6 +11,7 @@ import { Platform } from 'react-native';
 import type { MotionSensors, Vector3 } from '@/models/motion';
 import { createEulerZxyQuaternion } from '@/services/heading/quaternion';
 
+import { lifecycle } from './lifecycle';
 import { toUnsubscribe } from './pendingSubscription';
 
 type AngleTriple = DeviceMotionMeasurement['rotation'];
@@ -20,6 +21,20 @@ const IS_IOS = Platform.OS === 'ios';
 const UPDATE_INTERVAL_MS = IS_IOS ? 20 : 15;
 /** The world's x axis points to magnetic north on iOS and to magnetic east on Android. */
 const YAW_OFFSET_RAD = IS_IOS ? Math.PI / 2 : 0;
+/** Outlasts the native resume handler and the frame callback that a new listener posts. */
+const RESUME_LISTENER_LIFETIME_MS = 500;
+
+let hasWatchedMotion = false;
+
+/**
+ * Once it has had a listener, Android's `DeviceMotion` restarts five sensors at their highest rate
+ * on each return to the foreground. Only the removal of a last listener stops them.
+ */
+function stopUnobservedSensors(isForeground: boolean) {
+  if (!isForeground) return;
+  const subscription = DeviceMotion.addListener(() => undefined);
+  setTimeout(() => subscription.remove(), RESUME_LISTENER_LIFETIME_MS);
+}
 
 function toRotationRateRadPerS({ alpha, beta, gamma }: AngleTriple): Vector3 {
   return {
@@ -37,6 +52,8 @@ export const motionSensors: MotionSensors = {
   watchMotion: (listener) => {
     let magneticFieldUt: Vector3 | null = null;
     let lastTimestampS = -Infinity;
+    if (!IS_IOS && !hasWatchedMotion) lifecycle.watchForeground(stopUnobservedSensors);
+    hasWatchedMotion = true;
 
     Magnetometer.setUpdateInterval(UPDATE_INTERVAL_MS);
     const fieldSubscription = Magnetometer.addListener(({ x, y, z }) => {

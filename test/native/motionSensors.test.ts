@@ -2,7 +2,7 @@ import { describe, expect, jest, test } from '@jest/globals';
 import { normalizeSignedAngleDeg, toRadians } from '@thenabouts/domain';
 import { watchHeadingAsync } from 'expo-location';
 import { DeviceMotion, Magnetometer, MagnetometerUncalibrated } from 'expo-sensors';
-import { Platform } from 'react-native';
+import { AppState, Platform } from 'react-native';
 
 import { motionSensors } from '@/native/motionSensors';
 import { watchHeading } from '@/services/heading/watchHeading';
@@ -18,6 +18,11 @@ const addMotionListener = jest.spyOn(DeviceMotion, 'addListener');
 const addFieldListener = jest.spyOn(Magnetometer, 'addListener');
 const emitMotion = (event) => addMotionListener.mock.lastCall[0](event);
 const emitField = (event) => addFieldListener.mock.lastCall[0](event);
+
+const appStateListeners = [];
+AppState.addEventListener.mockImplementation((_eventName, listener) =>
+  appStateListeners.push(listener),
+);
 
 function setCompassAvailable(hasCompass) {
   jest.spyOn(Magnetometer, 'isAvailableAsync').mockResolvedValue(IS_IOS || hasCompass);
@@ -165,6 +170,15 @@ describe('watchMotion', () => {
     expect(listener.mock.calls).toMatchObject([
       [{ timestampS: 2, rotationRateRadPerS: null, magneticFieldUt: null }],
     ]);
+  });
+
+  test('stops the sensors that Android restarts in the foreground without a listener', async () => {
+    motionSensors.watchMotion(jest.fn())();
+    motionSensors.watchMotion(jest.fn())();
+    appStateListeners.forEach((listener) => listener('active'));
+    expect(DeviceMotion.getListenerCount()).toBe(IS_IOS ? 0 : 1);
+    await advanceTime(500);
+    expect(DeviceMotion.getListenerCount()).toBe(0);
   });
 
   test('stops both sensors', () => {
