@@ -1,7 +1,7 @@
 import { beforeEach, describe, expect, jest, test } from '@jest/globals';
 import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
 import { fireEvent, render, screen } from '@testing-library/react-native';
-import { NativeModules, View } from 'react-native';
+import { NativeModules, Platform, View } from 'react-native';
 import { createMMKV } from 'react-native-mmkv';
 
 import { createMapView } from '@/native/map/createMapView';
@@ -170,10 +170,17 @@ describe('content', () => {
     const stopPropagation = jest.fn();
     await renderMap({ markers: [{ ...MARKER, onPress }] });
     const marker = screen.getByRole('button', { name: MARKER.accessibilityLabel });
-    fireEvent.press(marker, { stopPropagation });
     fireEvent(marker, 'accessibilityAction', { nativeEvent: { actionName: 'activate' } });
+    fireEvent.press(marker, { stopPropagation });
     expect(stopPropagation).toHaveBeenCalled();
     expect(onPress).toHaveBeenCalledTimes(2);
+  });
+
+  test('a pressed marker is remounted on iOS, so that it does not stay selected', async () => {
+    await renderMap({ markers: [{ ...MARKER, onPress: jest.fn() }] });
+    const marker = screen.getByLabelText(MARKER.accessibilityLabel);
+    fireEvent.press(marker, { stopPropagation: jest.fn() });
+    expect(screen.getByLabelText(MARKER.accessibilityLabel) !== marker).toBe(Platform.OS === 'ios');
   });
 
   test('a draggable marker reports where it was dropped', async () => {

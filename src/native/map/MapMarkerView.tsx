@@ -1,7 +1,7 @@
 import { Marker, ViewAnnotation, type ViewAnnotationRef } from '@maplibre/maplibre-react-native';
 import { toLngLat } from '@thenabouts/domain';
 import { memo, useEffect, useRef, useState } from 'react';
-import { View, type NativeSyntheticEvent } from 'react-native';
+import { Platform, View, type NativeSyntheticEvent } from 'react-native';
 
 import type { MapMarker } from '@/models/map';
 
@@ -18,6 +18,9 @@ export const MapMarkerView = memo(function MapMarkerView({ marker, zIndex }: Map
   const { id, coordinates, anchor, element, accessibilityLabel, onPress, onDragEnd } = marker;
   const annotationRef = useRef<ViewAnnotationRef>(null);
   const [hasSize, setHasSize] = useState(false);
+  // iOS selects a pressed annotation, and reports a later deselection, as by a change of its size
+  // or order, as a press on the map. Remounting it right after the press deselects it silently.
+  const [mountKey, setMountKey] = useState(0);
 
   // Android draws a `ViewAnnotation` from a bitmap of its content. `refresh` throws for a size of
   // zero, and within one frame it would run before the content is updated.
@@ -35,6 +38,7 @@ export const MapMarkerView = memo(function MapMarkerView({ marker, zIndex }: Map
     onPress: (event: NativeSyntheticEvent<unknown>) => {
       // The event would bubble to the map's `onPress`.
       event.stopPropagation();
+      if (Platform.OS === 'ios') setMountKey(mountKey + 1);
       onPress?.();
     },
   };
@@ -52,9 +56,15 @@ export const MapMarkerView = memo(function MapMarkerView({ marker, zIndex }: Map
     </View>
   );
 
-  if (!onDragEnd) return <Marker {...commonProps}>{content}</Marker>;
+  if (!onDragEnd)
+    return (
+      <Marker key={mountKey} {...commonProps}>
+        {content}
+      </Marker>
+    );
   return (
     <ViewAnnotation
+      key={mountKey}
       {...commonProps}
       ref={annotationRef}
       draggable
