@@ -103,23 +103,31 @@ test.each([
 test.each([
   { mimeType: 'image/heic', format: 'jpeg' },
   { mimeType: 'image/png', format: 'png' },
-])('$mimeType is decoded within 2,048 px and saved as $format', async ({ mimeType, format }) => {
-  const release = jest.fn();
-  const saveAsync = async (options) => writeCacheFile(`saved.${options.format}`, 20);
-  jest.spyOn(Image, 'loadAsync').mockResolvedValue({ release });
-  ImageManipulator.manipulate.mockReturnValue({
-    release,
-    renderAsync: async () => ({ release, saveAsync }),
-  });
+  { mimeType: 'image/gif', format: 'png', isAnimated: true },
+])(
+  '$mimeType is decoded within 2,048 px and saved as $format',
+  async ({ mimeType, format, isAnimated }) => {
+    const release = jest.fn();
+    const saveAsync = async (options) => writeCacheFile(`saved.${options.format}`, 20);
+    const decoded = { release, isAnimated };
+    jest.spyOn(Image, 'loadAsync').mockResolvedValue(decoded);
+    ImageManipulator.manipulate.mockReturnValue({
+      release,
+      renderAsync: async () => ({ release, saveAsync }),
+    });
 
-  expect(await mediaPicker.downscaleImage({ uri: 'file:///source', mimeType })).toMatchObject({
-    uri: `file:///mock/cache/saved.${format}`,
-    mimeType: `image/${format}`,
-    sizeBytes: 20,
-  });
-  expect(Image.loadAsync).toHaveBeenCalledWith('file:///source', {
-    maxWidth: 2048,
-    maxHeight: 2048,
-  });
-  expect(release).toHaveBeenCalledTimes(3);
-});
+    expect(await mediaPicker.downscaleImage({ uri: 'file:///source', mimeType })).toMatchObject({
+      uri: `file:///mock/cache/saved.${format}`,
+      mimeType: `image/${format}`,
+      sizeBytes: 20,
+    });
+    expect(Image.loadAsync).toHaveBeenCalledWith('file:///source', {
+      maxWidth: 2048,
+      maxHeight: 2048,
+    });
+    expect(ImageManipulator.manipulate).toHaveBeenCalledWith(
+      isAnimated ? 'file:///source' : decoded,
+    );
+    expect(release).toHaveBeenCalledTimes(3);
+  },
+);

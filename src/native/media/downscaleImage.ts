@@ -7,17 +7,19 @@ import type { PickedFile } from '@/models/media';
 import { describeFile } from './pickedFile';
 
 const JPEG_QUALITY = 0.9;
+const PNG_SOURCE_TYPES = ['image/png', 'image/gif'];
 const { maxLongEdgePx } = MEDIA_LIMITS.image;
 
 /**
  * Re-encodes an image upright and without metadata. expo-image shrinks it while decoding and never
- * enlarges it; the manipulator's own loader would decode a 108 MP photo into 432 MB. A PNG stays a
- * PNG for the server to flatten, because Android's JPEG encoder turns transparent pixels black.
+ * enlarges it; the manipulator's own loader would decode a 108 MP photo into 432 MB. A PNG or GIF
+ * becomes a PNG for the server to flatten: Android's JPEG encoder turns transparent pixels black.
  */
 export async function downscaleImage({ uri, mimeType }: PickedFile): Promise<PickedFile> {
-  const format = mimeType === 'image/png' ? SaveFormat.PNG : SaveFormat.JPEG;
+  const format = PNG_SOURCE_TYPES.includes(mimeType) ? SaveFormat.PNG : SaveFormat.JPEG;
   const decoded = await Image.loadAsync(uri, { maxWidth: maxLongEdgePx, maxHeight: maxLongEdgePx });
-  const context = ImageManipulator.manipulate(decoded);
+  // Android rejects a reference to an animated image. From `uri` it loads the first frame.
+  const context = ImageManipulator.manipulate(decoded.isAnimated ? uri : decoded);
   try {
     const rendered = await context.renderAsync();
     const saved = await rendered
