@@ -129,6 +129,7 @@ test('a contributor adds a video, a recording and a text, and previews the draft
   await pressButton('Add a memory');
   expect(listNativeViews(/MLRNPointAnnotation/).at(-1).props.draggable).toBe(true);
 
+  expect(screen.getByLabelText('Story')).toHaveProp('scrollEnabled', false);
   fireEvent.changeText(screen.getByLabelText('Title'), 'The fountain in winter');
   await pressButton('Add photo or video from library');
   await pressButton('Record audio');

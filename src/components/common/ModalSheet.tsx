@@ -1,10 +1,11 @@
 import type { PropsWithChildren, ReactNode } from 'react';
-import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { radii, spacing } from '@/constants/theme';
 import { defineStyles } from '@/hooks/usePalette';
 
+import { AppModal } from './AppModal';
 import { AppText } from './AppText';
 import { RoundButton } from './RoundButton';
 
@@ -30,15 +31,7 @@ export function ModalSheet({
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   return (
-    <Modal
-      visible={isVisible}
-      transparent
-      animationType="fade"
-      statusBarTranslucent
-      navigationBarTranslucent
-      onRequestClose={onClose}
-      aria-label={title}
-    >
+    <AppModal isVisible={isVisible} label={title} onClose={onClose}>
       <KeyboardAvoidingView
         behavior="padding"
         style={[styles.backdrop, { paddingTop: insets.top + spacing.md }]}
@@ -60,7 +53,7 @@ export function ModalSheet({
           {footer && <View style={styles.footer}>{footer}</View>}
         </View>
       </KeyboardAvoidingView>
-    </Modal>
+    </AppModal>
   );
 }
 

@@ -2,6 +2,7 @@ import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { radii, sizes, spacing, type Tone } from '@/constants/theme';
 import { usePalette } from '@/hooks/usePalette';
+import { useVoiceOverAlert } from '@/hooks/useVoiceOverAlert';
 
 import { AppText } from './AppText';
 import { BlurPanel } from './BlurPanel';
@@ -40,6 +41,8 @@ export function NoticeBar({
   testID,
 }: NoticeBarProps) {
   const { colors } = usePalette();
+  const isProblem = tone === 'danger' || tone === 'warning';
+  useVoiceOverAlert(isProblem ? [title, message].filter(Boolean).join('. ') : null);
   return (
     <View
       role="alert"

@@ -4,6 +4,7 @@ import { TextInput, View, type TextInputProps } from 'react-native';
 
 import { radii, sizes, spacing, textVariants } from '@/constants/theme';
 import { defineStyles, usePalette } from '@/hooks/usePalette';
+import { useVoiceOverAlert } from '@/hooks/useVoiceOverAlert';
 
 import { AppText } from './AppText';
 
@@ -34,6 +35,7 @@ export function TextField({
   const [isFocused, setIsFocused] = useState(false);
   const length = measureTextLength(value);
   const note = errorMessage ?? hint;
+  useVoiceOverAlert(errorMessage);
 
   return (
     <View style={styles.field}>
@@ -51,6 +53,8 @@ export function TextField({
         aria-label={label}
         value={value}
         multiline={multiline}
+        // iOS scrolls the form to the caret only if the field itself does not scroll.
+        scrollEnabled={false}
         placeholderTextColor={colors.textSecondary}
         selectionColor={colors.accent}
         keyboardAppearance={colorScheme}

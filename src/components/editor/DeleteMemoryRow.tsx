@@ -1,7 +1,6 @@
 import { useMutation } from '@tanstack/react-query';
 
-import { GroupedList } from '@/components/common';
-import { DeletionRow } from '@/components/common/DeletionRow';
+import { DeletionRow, GroupedList } from '@/components/common';
 import { useDraftService } from '@/hooks/editor/useDraftState';
 import { useReturnToMyMemories } from '@/hooks/editor/useReturnToMyMemories';
 

@@ -1,10 +1,10 @@
 import { eraYearSchema, normalizeText } from '@thenabouts/domain';
 import { StatusBar } from 'expo-status-bar';
-import { Modal, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { AppText, HudScope } from '@/components/common';
+import { AppModal, AppText, HudScope } from '@/components/common';
 import { ContentPanel } from '@/components/content/ContentPanel';
 import { OVERLAY_MAX_FONT_SCALE, spacing, themes } from '@/constants/theme';
 import { useDraftMedia } from '@/hooks/editor/useDraftMedia';
@@ -35,15 +35,7 @@ export function PreviewModal({ draft, authorName, isVisible, onClose }: PreviewM
   };
 
   return (
-    <Modal
-      visible={isVisible}
-      transparent
-      animationType="fade"
-      statusBarTranslucent
-      navigationBarTranslucent
-      onRequestClose={onClose}
-      aria-label="Preview"
-    >
+    <AppModal isVisible={isVisible} label="Preview" onClose={onClose}>
       <StatusBar style="light" />
       <GestureHandlerRootView style={styles.backdrop}>
         <View style={[styles.content, { marginTop: insets.top, marginBottom: insets.bottom }]}>
@@ -60,7 +52,7 @@ export function PreviewModal({ draft, authorName, isVisible, onClose }: PreviewM
           <ContentPanel content={content} onClose={onClose} />
         </View>
       </GestureHandlerRootView>
-    </Modal>
+    </AppModal>
   );
 }
 
