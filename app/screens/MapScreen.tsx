@@ -44,11 +44,11 @@ export function MapScreen() {
 
   const [screenHeight, setScreenHeight] = useState(0);
   const [topInset, setTopInset] = useState(safeArea.top);
-  const [listTopY, setListTopY] = useState<number | null>(null);
-  const [footerTopY, setFooterTopY] = useState<number | null>(null);
-  const sheetTopY = selectedMemory ? footerTopY : listTopY;
   const [lowFraction, middleFraction] = SHEET_SNAP_FRACTIONS;
-  const sheetHeight = sheetTopY === null ? screenHeight * lowFraction : screenHeight - sheetTopY;
+  const [listHeightFraction, setListHeightFraction] = useState<number>(lowFraction);
+  const [footerTopY, setFooterTopY] = useState<number | null>(null);
+  const footerHeight = footerTopY === null ? screenHeight * lowFraction : screenHeight - footerTopY;
+  const sheetHeight = selectedMemory ? footerHeight : screenHeight * listHeightFraction;
   const insets = {
     top: topInset,
     bottom: Math.round(Math.min(sheetHeight, screenHeight * middleFraction)),
@@ -95,7 +95,7 @@ export function MapScreen() {
       <NearbySheet
         isHidden={selectedMemory !== null}
         hasMessage={nearbyList ? nearbyList.memories.length === 0 : isError}
-        onSettle={setListTopY}
+        onHeightChange={setListHeightFraction}
       />
       {selectedMemory && selectedGroup && (
         <MemoryFooter

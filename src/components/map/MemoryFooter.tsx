@@ -14,6 +14,7 @@ import { INTERNET_REQUIRED_MESSAGE } from '@/constants/messages';
 import { spacing } from '@/constants/theme';
 import { useFooterAction } from '@/hooks/map/useFooterAction';
 import { useMapState, useSessionState } from '@/hooks/useAppStores';
+import { useBackButton } from '@/hooks/useBackButton';
 import { useIsOffline } from '@/hooks/useNearbyQuery';
 import type { PinGroup } from '@/services/map/nearbyMemories';
 import { formatDistance, joinDetails } from '@/utils/format';
@@ -54,11 +55,13 @@ export function MemoryFooter({
 }: MemoryFooterProps) {
   const navigation = useNavigation();
   const selectMemory = useMapState((state) => state.selectMemory);
+  const setRouteRequested = useMapState((state) => state.setRouteRequested);
   const isModerator = useSessionState((state) => state.profile?.isModerator);
   const isOffline = useIsOffline();
   const actions = useFooterAction(memory);
   const band = distanceM === null ? null : getDistanceBand(distanceM);
   const closeFooter = () => selectMemory(null);
+  useBackButton(true, isRouteShown ? () => setRouteRequested(false) : closeFooter);
 
   return (
     <MapSheet

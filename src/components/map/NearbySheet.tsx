@@ -1,11 +1,12 @@
-import { BottomSheetScrollView, type default as BottomSheet } from '@gorhom/bottom-sheet';
-import { memo, useEffect, useRef, useState } from 'react';
+import { BottomSheetScrollView } from '@gorhom/bottom-sheet';
+import { memo, useEffect, useState } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 
 import { RoundButton } from '@/components/common';
 import { SHEET_SNAP_FRACTIONS, spacing } from '@/constants/theme';
 import { useRuntime } from '@/contexts/RuntimeContext';
 import { useDeviceState } from '@/hooks/useAppStores';
+import { useBackButton } from '@/hooks/useBackButton';
 import { useMemoryNavigation } from '@/hooks/useMemoryNavigation';
 
 import { MapSheet } from './MapSheet';
@@ -21,16 +22,15 @@ interface NearbySheetProps {
   isHidden: boolean;
   /** The sheet shows a message and its button, which the low position would cut off. */
   hasMessage: boolean;
-  /** The sheet came to rest with its top edge at `topY`. */
-  onSettle: (topY: number) => void;
+  /** Receives the sheet's resting height, as a fraction of its parent's. */
+  onHeightChange: (heightFraction: number) => void;
 }
 
 export const NearbySheet = memo(function NearbySheet({
   isHidden,
   hasMessage,
-  onSettle,
+  onHeightChange,
 }: NearbySheetProps) {
-  const sheet = useRef<BottomSheet>(null);
   const { mapStore } = useRuntime();
   const { addMemory } = useMemoryNavigation();
   const [searchText, setSearchText] = useState('');
@@ -40,25 +40,49 @@ export const NearbySheet = memo(function NearbySheet({
   const isScreenReaderEnabled = useDeviceState((state) => state.isScreenReaderEnabled);
   const restingIndex = SNAP_INDEX[isScreenReaderEnabled ? 'high' : hasMessage ? 'middle' : 'low'];
 
+  // Controlled, because the sheet does not call `onChange` for a move that `index` causes.
+  const [snapIndex, setSnapIndex] = useState(restingIndex);
+  const [previousRestingIndex, setPreviousRestingIndex] = useState(restingIndex);
+  if (restingIndex !== previousRestingIndex) {
+    setPreviousRestingIndex(restingIndex);
+    if (snapIndex <= Math.max(previousRestingIndex, restingIndex)) setSnapIndex(restingIndex);
+  }
+  useEffect(
+    () => onHeightChange(SHEET_SNAP_FRACTIONS[snapIndex] ?? 0),
+    [onHeightChange, snapIndex],
+  );
+
+  const isFieldAboveKeyboard = !isHidden && snapIndex === SNAP_INDEX.high;
   useEffect(() => {
-    if (isHidden) Keyboard.dismiss();
-  }, [isHidden]);
+    if (!isFieldAboveKeyboard) Keyboard.dismiss();
+  }, [isFieldAboveKeyboard]);
+
+  function updateSearch(text: string) {
+    setSearchText(text);
+    setSnapIndex(SNAP_INDEX.high);
+  }
+
+  function collapseSheet() {
+    Keyboard.dismiss();
+    setSearchText('');
+    setSnapIndex(restingIndex);
+  }
+  useBackButton(!isHidden && (isSearching || snapIndex > restingIndex), collapseSheet);
 
   return (
     <View aria-hidden={isHidden} style={[styles.layer, isHidden && styles.hiddenLayer]}>
       <MapSheet
-        ref={sheet}
-        index={isSearching ? SNAP_INDEX.high : restingIndex}
+        index={snapIndex}
         snapPoints={SNAP_POINTS}
         enableDynamicSizing={false}
         animateOnMount={false}
-        onChange={(_index, topY) => onSettle(topY)}
+        onChange={(index) => setSnapIndex(index)}
       >
         <View style={styles.header}>
           <SearchField
             value={searchText}
-            onChangeText={setSearchText}
-            onFocus={() => sheet.current?.expand()}
+            onChangeText={updateSearch}
+            onFocus={() => setSnapIndex(SNAP_INDEX.high)}
           />
           <RoundButton icon="add" label="New memory" variant="primary" onPress={addMemory} />
         </View>
@@ -73,8 +97,7 @@ export const NearbySheet = memo(function NearbySheet({
             <PlaceResults
               searchText={searchText.trim()}
               onSelect={(place) => {
-                Keyboard.dismiss();
-                setSearchText('');
+                collapseSheet();
                 mapStore.getState().browseSearchResult(place);
               }}
             />
