@@ -131,6 +131,21 @@ test('neither platform allows cleartext traffic to the internet', () => {
   assert.equal(application.$['android:usesCleartextTraffic'], undefined);
 });
 
+test('Android backups follow the rules of expo-secure-store, which leave the session out', () => {
+  const { $ } = AndroidConfig.Manifest.getMainApplicationOrThrow(manifest);
+  assert.equal($['android:fullBackupContent'], '@xml/secure_store_backup_rules');
+  assert.equal($['android:dataExtractionRules'], '@xml/secure_store_data_extraction_rules');
+});
+
+test('Android compiles expo-camera without ML Kit, which its prebuilt library includes', async () => {
+  assert.match(
+    await readGeneratedFile('android/gradle.properties'),
+    /^expo\.camera\.barcode-scanner-enabled=false$/m,
+  );
+  const { expo } = JSON.parse(await readGeneratedFile('package.json'));
+  assert.deepEqual(expo.autolinking.android.buildFromSource, ['expo-camera']);
+});
+
 test('the privacy manifest declares the collected data and no tracking', async () => {
   const privacy = plist.parse(await readGeneratedFile('ios/Thenabouts/PrivacyInfo.xcprivacy'));
   assert.equal(privacy.NSPrivacyTracking, false);
