@@ -22,6 +22,8 @@ const Tabs = createBottomTabNavigator<TabParamList>();
 
 const TAB_BAR_HEIGHT = 56;
 const MAX_BADGE_COUNT = 99;
+/** Anchored at its start, so that a longer count grows away from the icon. */
+const BADGE_POSITION = { start: 22, end: 'auto' } as const;
 
 function describeTab(
   title: string,
@@ -68,7 +70,7 @@ export function TabNavigator() {
         tabBarLabelPosition: 'below-icon',
         tabBarAllowFontScaling: false,
         tabBarLabelStyle: { ...textVariants.captionStrong, fontSize: 11 },
-        tabBarBadgeStyle: { color: colors.onAccent, fontWeight: '600' },
+        tabBarBadgeStyle: { ...BADGE_POSITION, color: colors.onAccent, fontWeight: '600' },
       })}
     >
       <Tabs.Screen name="Map" component={MapScreen} options={describeTab('Map', 'map')} />

@@ -3,6 +3,8 @@ import { test } from 'node:test';
 
 import sharp from 'sharp';
 
+import { textVariants } from '@/constants/theme';
+
 import { assertClose } from '../support/assertClose';
 import { createJpeg } from '../support/memoryActions';
 import { waitUntil } from '../support/waitUntil';
@@ -109,8 +111,9 @@ test('the panel shows photo and story, and answers each touch gesture', async ()
   await touchscreen.dragBy(await locatePoint(story, 0.5, 0.9), 0, -80);
   await waitUntil(() => getScrollTop(story));
   const collapsedHeight = (await story.boundingBox()).height;
-  await getButton(panel, 'Expand the story').click();
+  assert.equal(Math.round(collapsedHeight) % textVariants.body.lineHeight, 0);
+  await getButton(panel, 'Read more of the story').click();
   assert.ok((await story.boundingBox()).height > 3 * collapsedHeight);
-  await getButton(panel, 'Collapse the story').click();
+  await getButton(panel, 'Show less of the story').click();
   assert.deepEqual(await photo.boundingBox(), initialBox);
 });

@@ -1,12 +1,11 @@
-import { ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet, type ScrollViewProps } from 'react-native';
 
 import { AppText } from '@/components/common';
 import { spacing } from '@/constants/theme';
 
-interface ScrollingTextProps {
+interface ScrollingTextProps extends Pick<ScrollViewProps, 'style' | 'onContentSizeChange'> {
   text: string;
   isCompact?: boolean;
-  onContentSizeChange?: (width: number, height: number) => void;
   testID: string;
 }
 
@@ -19,6 +18,6 @@ export function ScrollingText({ text, isCompact, ...scrollViewProps }: Scrolling
 }
 
 const styles = StyleSheet.create({
-  compact: { paddingHorizontal: spacing.md, paddingVertical: spacing.sm + spacing.xs },
+  compact: { paddingHorizontal: spacing.md },
   regular: { padding: spacing.md + spacing.xs, fontSize: 18, lineHeight: 27 },
 });

@@ -1,22 +1,24 @@
 import type { Memory } from '@thenabouts/domain';
-import { useMemo } from 'react';
+import { useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { AppText, GroupedList, MEDIA_KIND_ICONS } from '@/components/common';
+import { AppText, GroupedList, MEDIA_KIND_ICONS, RoundButton } from '@/components/common';
 import { MemoryPin } from '@/components/map/MemoryPin';
 import { spacing } from '@/constants/theme';
 import { useRuntime } from '@/contexts/RuntimeContext';
 import { usePalette } from '@/hooks/usePalette';
 import { formatCoordinates } from '@/utils/formatCoordinates';
 
-const STREET_ZOOM = 15.8;
+/** From the region, which shows the town, to single buildings. */
+const ZOOM = { min: 8, initial: 16, max: 18, step: 2 };
 
-/** The pin on a map, with its place label. */
+/** The pin on a map, with its place label. Buttons zoom it, so that a drag scrolls the screen. */
 export function SpotCard({ memory }: { memory: Memory }) {
   const { MapView } = useRuntime().services;
   const { colorScheme } = usePalette();
   const { id, lat, lng, placeLabel, media } = memory;
-  const viewport = useMemo(() => ({ center: { lat, lng }, zoom: STREET_ZOOM }), [lat, lng]);
+  const [zoom, setZoom] = useState(ZOOM.initial);
+  const viewport = useMemo(() => ({ center: { lat, lng }, zoom }), [lat, lng, zoom]);
 
   return (
     <GroupedList title="Spot">
@@ -35,6 +37,22 @@ export function SpotCard({ memory }: { memory: Memory }) {
             },
           ]}
         />
+        <View style={styles.zoomButtons}>
+          <RoundButton
+            variant="floating"
+            icon="add"
+            label="Zoom in"
+            disabled={zoom >= ZOOM.max}
+            onPress={() => setZoom(zoom + ZOOM.step)}
+          />
+          <RoundButton
+            variant="floating"
+            icon="remove"
+            label="Zoom out"
+            disabled={zoom <= ZOOM.min}
+            onPress={() => setZoom(zoom - ZOOM.step)}
+          />
+        </View>
       </View>
       <View style={styles.caption}>
         <AppText variant="bodyStrong">{placeLabel ?? 'No place name'}</AppText>
@@ -47,6 +65,7 @@ export function SpotCard({ memory }: { memory: Memory }) {
 }
 
 const styles = StyleSheet.create({
-  map: { height: 220 },
+  map: { height: 260 },
+  zoomButtons: { position: 'absolute', top: spacing.sm, end: spacing.sm, gap: spacing.sm },
   caption: { gap: 2, paddingHorizontal: spacing.md, paddingVertical: spacing.sm + spacing.xs },
 });
