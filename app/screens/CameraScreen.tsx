@@ -7,14 +7,13 @@ import { StyleSheet, View, type LayoutChangeEvent } from 'react-native';
 import { CameraBackdrop } from '@/components/camera/CameraBackdrop';
 import { CameraOverlay } from '@/components/camera/CameraOverlay';
 import { TargetChooser } from '@/components/camera/TargetChooser';
-import { HudScope, RoundButton } from '@/components/common';
+import { HudScope } from '@/components/common';
 import { OVERLAY_MAX_FONT_SCALE, themes } from '@/constants/theme';
 import { FontScaleCapContext } from '@/contexts/AppearanceContext';
 import { useRuntime } from '@/contexts/RuntimeContext';
 import { useCameraAccess } from '@/hooks/camera/useCameraAccess';
 import { useHeadingSensors } from '@/hooks/camera/useHeadingSensors';
 import { useSuspendWarmUpOnUnmount } from '@/hooks/camera/useHeadingWarmUp';
-import { useOverlayInsets } from '@/hooks/camera/useOverlayInsets';
 import { useSightings } from '@/hooks/camera/useSightings';
 import { useDeviceState } from '@/hooks/useAppStores';
 import type { RootScreenProps } from '@/models/navigation';
@@ -24,7 +23,6 @@ export function CameraScreen({ route, navigation }: RootScreenProps<'Camera'>) {
   const { target } = route.params;
   const { mapStore, services } = useRuntime();
   const { camera, haptics, lifecycle } = services;
-  const { top, horizontal } = useOverlayInsets();
   const [viewport, setViewport] = useState<Viewport | null>(null);
 
   const isFocused = useIsFocused();
@@ -69,13 +67,6 @@ export function CameraScreen({ route, navigation }: RootScreenProps<'Camera'>) {
       <View style={styles.screen} onLayout={handleLayout} testID="camera-screen">
         {isFocused && <StatusBar style="light" />}
         <CameraBackdrop isCameraRunning={isActive} onCameraError={cameraAccess.reportFailure} />
-        <RoundButton
-          icon="chevron-back"
-          label="Back to map"
-          variant="floating"
-          onPress={() => navigation.pop()}
-          style={[styles.backButton, { top, left: horizontal }]}
-        />
         {viewport && cameraAccess.status !== 'checking' && (
           <FontScaleCapContext value={OVERLAY_MAX_FONT_SCALE}>
             <CameraOverlay
@@ -105,5 +96,4 @@ export function CameraScreen({ route, navigation }: RootScreenProps<'Camera'>) {
 
 const styles = StyleSheet.create({
   screen: { flex: 1, overflow: 'hidden', backgroundColor: themes.hud.colors.background },
-  backButton: { position: 'absolute', zIndex: 1 },
 });

@@ -3,12 +3,15 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
+import { NoticePill, RoundButton } from '@/components/common';
+import { LowAccuracyNotice } from '@/components/map/LowAccuracyNotice';
 import { sizes, spacing } from '@/constants/theme';
 import { useHeadingTracker } from '@/contexts/HeadingContext';
 import { useAiming } from '@/hooks/camera/useAiming';
 import { useAimValues } from '@/hooks/camera/useAimValues';
 import type { CameraAccess } from '@/hooks/camera/useCameraAccess';
 import { useCameraBlocker } from '@/hooks/camera/useCameraBlocker';
+import { useIsShortScreen } from '@/hooks/camera/useIsShortScreen';
 import { useManualCapture } from '@/hooks/camera/useManualCapture';
 import { useOverlayInsets } from '@/hooks/camera/useOverlayInsets';
 import { useTargetMemory } from '@/hooks/camera/useTargetMemory';
@@ -20,7 +23,6 @@ import { BlockerCard } from './BlockerCard';
 import { CapturedContent } from './CapturedContent';
 import { GuidancePanel } from './GuidancePanel';
 import { OtherMarkers } from './OtherMarkers';
-import { PositionNotices } from './PositionNotices';
 import { computeRadarSize, Radar } from './Radar';
 import { TargetMarker } from './TargetMarker';
 
@@ -48,7 +50,7 @@ export function CameraOverlay({
   onMarkerPress,
   onExit,
 }: CameraOverlayProps) {
-  const { top, bottom, horizontal } = useOverlayInsets();
+  const { top, contentTop, bottom, horizontal } = useOverlayInsets();
   const radarSize = computeRadarSize(viewport.height);
   const [machine] = useState(createCaptureMachine);
   const { forceCapture, dismissCapture } = machine.getState();
@@ -61,6 +63,7 @@ export function CameraOverlay({
   const isInRange = target !== null && getDistanceBand(target.distanceM) === 'camera';
   const canCapture = isInRange && !blocker;
   const isPanelOpen = isCaptured && canCapture;
+  const isTopRowCovered = useIsShortScreen() && isPanelOpen && targetMemory.isVerified;
 
   useAiming(machine, canCapture && !isAimingPaused ? target.bearingDeg : null);
   const aim = useAimValues(machine);
@@ -73,6 +76,13 @@ export function CameraOverlay({
 
   return (
     <>
+      <RoundButton
+        icon="chevron-back"
+        label="Back to map"
+        variant="floating"
+        onPress={onExit}
+        style={[styles.backButton, { top, left: horizontal }, isTopRowCovered && styles.hidden]}
+      />
       {target && !blocker && (
         <>
           <View style={[styles.layer, isPanelOpen && styles.hidden]}>
@@ -89,8 +99,16 @@ export function CameraOverlay({
               viewport={viewport}
               onPress={closeCount > 0 && isInRange ? forceCapture : undefined}
             />
+            <View
+              style={[
+                styles.notices,
+                { top: contentTop, left: horizontal, right: 2 * horizontal + radarSize },
+              ]}
+            >
+              {target.isOnSpot && <NoticePill message="You're here" tone="info" icon="location" />}
+              <LowAccuracyNotice />
+            </View>
             <View style={[styles.footer, { bottom, left: horizontal, right: horizontal }]}>
-              <PositionNotices isOnSpot={target.isOnSpot} />
               <GuidancePanel
                 target={target}
                 isInRange={isInRange}
@@ -101,7 +119,13 @@ export function CameraOverlay({
             </View>
           </View>
           {/* A right-to-left locale must not mirror the radar. */}
-          <View style={[styles.radar, { top, right: horizontal, direction: 'ltr' }]}>
+          <View
+            style={[
+              styles.radar,
+              { top, right: horizontal, direction: 'ltr' },
+              isTopRowCovered && styles.hidden,
+            ]}
+          >
             <Radar
               target={target}
               others={others}
@@ -135,6 +159,14 @@ export function CameraOverlay({
 const styles = StyleSheet.create({
   layer: { position: 'absolute', inset: 0, overflow: 'hidden', pointerEvents: 'box-none' },
   hidden: { display: 'none' },
+  backButton: { position: 'absolute', zIndex: 1 },
+  notices: {
+    position: 'absolute',
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    gap: spacing.sm,
+    pointerEvents: 'none',
+  },
   footer: { position: 'absolute', gap: spacing.sm, pointerEvents: 'box-none' },
   radar: { position: 'absolute', pointerEvents: 'none' },
 });

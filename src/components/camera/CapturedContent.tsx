@@ -5,6 +5,7 @@ import Animated, { FadeIn } from 'react-native-reanimated';
 import { ErrorView, LoadingView } from '@/components/common';
 import { ContentPanel } from '@/components/content/ContentPanel';
 import { useAnnouncement } from '@/hooks/camera/useAnnouncement';
+import { useIsShortScreen } from '@/hooks/camera/useIsShortScreen';
 import { useOverlayInsets } from '@/hooks/camera/useOverlayInsets';
 import type { TargetMemory } from '@/hooks/camera/useTargetMemory';
 import type { Viewport } from '@/services/capture/projection';
@@ -35,8 +36,9 @@ export function CapturedContent({
   onClose,
 }: CapturedContentProps) {
   const navigation = useNavigation();
-  const { contentTop, bottom, horizontal } = useOverlayInsets();
-  const frame = { top: contentTop, bottom, left: horizontal, right: horizontal };
+  const { top, contentTop, bottom, horizontal } = useOverlayInsets();
+  const panelTop = useIsShortScreen() ? top : contentTop;
+  const frame = { top: panelTop, bottom, left: horizontal, right: horizontal };
   const isRevealed = isOpen && isVerified;
   useAnnouncement(memory && isRevealed ? `Memory opened: ${memory.title}` : null);
 

@@ -5,6 +5,7 @@ import type { SharedValue } from 'react-native-reanimated';
 import { AppText, BlurPanel, Icon, PillButton, type IconName } from '@/components/common';
 import { radii, spacing } from '@/constants/theme';
 import { useAnnouncement } from '@/hooks/camera/useAnnouncement';
+import { useIsShortScreen } from '@/hooks/camera/useIsShortScreen';
 import { defineStyles } from '@/hooks/usePalette';
 import type { CompassStatus } from '@/models/pose';
 import type { AimInstruction, Sighting } from '@/models/sighting';
@@ -16,11 +17,11 @@ import { InstructionRows } from './InstructionRows';
 const COMPASS_HINTS: Partial<Record<CompassStatus, { icon: IconName; text: string }>> = {
   unreliable: {
     icon: 'infinite',
-    text: 'Compass unreliable. Wave your phone in a figure\u00A08 to calibrate it.',
+    text: 'Compass unreliable. Wave it in a figure\u00A08 to calibrate.',
   },
   missing: {
     icon: 'infinite',
-    text: 'If your phone has one, wave it in a figure\u00A08 to calibrate it.',
+    text: 'If your phone has one, wave it in a figure\u00A08 to calibrate.',
   },
   flatOnly: { icon: 'compass', text: 'Hold your phone flat and aim with its top edge.' },
 };
@@ -44,8 +45,9 @@ export function GuidancePanel({
 }: GuidancePanelProps) {
   const styles = useStyles();
   const distance = formatDistance(target.distanceM);
-  const targetDescription = joinDetails(distance, target.memory.title);
   const hint = isInRange ? COMPASS_HINTS[compassStatus] : undefined;
+  const isShortScreen = useIsShortScreen();
+  const targetDescription = joinDetails(distance, target.memory.title);
 
   let obstacle: GuidanceRowProps | null = null;
   if (!isInRange) {
@@ -62,13 +64,23 @@ export function GuidancePanel({
   useAnnouncement([obstacle?.title, hint?.text].filter(Boolean).join('. '));
 
   return (
-    <BlurPanel style={styles.panel} testID="guidance-panel">
+    <BlurPanel style={[styles.panel, isShortScreen && styles.compactPanel]} testID="guidance-panel">
       {obstacle ? (
         <GuidanceRow {...obstacle} />
       ) : (
-        <InstructionRows instruction={instruction} targetDescription={targetDescription} />
+        <InstructionRows
+          instruction={instruction}
+          targetDescription={
+            isShortScreen && (hint ?? onShowMemory) ? undefined : targetDescription
+          }
+        />
       )}
-      {hint && (
+      {hint && isShortScreen && (
+        <AppText variant="caption" color="warning">
+          {hint.text}
+        </AppText>
+      )}
+      {hint && !isShortScreen && (
         <View style={styles.hint}>
           <Icon name={hint.icon} size={22} color="warning" />
           <AppText variant="detail" style={styles.hintText}>
@@ -77,7 +89,12 @@ export function GuidancePanel({
         </View>
       )}
       {isInRange && onShowMemory && (
-        <PillButton label="Show memory" icon="eye" onPress={onShowMemory} />
+        <PillButton
+          label="Show memory"
+          icon="eye"
+          isCompact={isShortScreen}
+          onPress={onShowMemory}
+        />
       )}
     </BlurPanel>
   );
@@ -85,6 +102,7 @@ export function GuidancePanel({
 
 const useStyles = defineStyles(({ colors }) => ({
   panel: { padding: spacing.md, gap: spacing.sm + spacing.xs, borderRadius: radii.sheet },
+  compactPanel: { paddingVertical: spacing.sm + spacing.xs, gap: spacing.xs },
   hint: {
     flexDirection: 'row',
     alignItems: 'center',

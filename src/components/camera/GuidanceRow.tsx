@@ -2,27 +2,31 @@ import { View } from 'react-native';
 
 import { AppText, Icon, type IconName } from '@/components/common';
 import { radii, spacing } from '@/constants/theme';
+import { useIsShortScreen } from '@/hooks/camera/useIsShortScreen';
 import { defineStyles } from '@/hooks/usePalette';
 
 export interface GuidanceRowProps {
   icon: IconName;
   title: string;
-  detail: string;
+  detail?: string;
   detailLineCount?: number;
 }
 
 export function GuidanceRow({ icon, title, detail, detailLineCount }: GuidanceRowProps) {
   const styles = useStyles();
+  const isShortScreen = useIsShortScreen();
   return (
     <View accessible style={styles.row}>
-      <View style={styles.iconCircle}>
+      <View style={!isShortScreen && styles.iconCircle}>
         <Icon name={icon} size={26} />
       </View>
       <View style={styles.text}>
-        <AppText variant="heading">{title}</AppText>
-        <AppText variant="detail" color="textSecondary" numberOfLines={detailLineCount}>
-          {detail}
-        </AppText>
+        <AppText variant={isShortScreen ? 'subheading' : 'heading'}>{title}</AppText>
+        {detail ? (
+          <AppText variant="detail" color="textSecondary" numberOfLines={detailLineCount}>
+            {detail}
+          </AppText>
+        ) : null}
       </View>
     </View>
   );

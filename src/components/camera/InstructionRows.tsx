@@ -28,7 +28,7 @@ const INSTRUCTIONS: InstructionContent[] = [
 
 interface InstructionRowsProps {
   instruction: SharedValue<AimInstruction>;
-  targetDescription: string;
+  targetDescription: string | undefined;
 }
 
 function InstructionRow({

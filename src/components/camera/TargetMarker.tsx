@@ -4,6 +4,7 @@ import { AppText, Touchable } from '@/components/common';
 import { spacing } from '@/constants/theme';
 import type { AimValues } from '@/hooks/camera/useAimValues';
 import { useAnimatedBearing } from '@/hooks/camera/useAnimatedBearing';
+import { useIsShortScreen } from '@/hooks/camera/useIsShortScreen';
 import { defineStyles } from '@/hooks/usePalette';
 import type { Sighting } from '@/models/sighting';
 import { projectBearing, type Viewport } from '@/services/capture/projection';
@@ -29,6 +30,7 @@ interface TargetMarkerProps {
 export function TargetMarker({ sighting, aim, viewport, onPress }: TargetMarkerProps) {
   const { pose, dwellProgress } = aim;
   const styles = useStyles();
+  const isShortScreen = useIsShortScreen();
   const bearingDeg = useAnimatedBearing(sighting.bearingDeg);
   const maxLabelOffset = Math.max(0, (viewport.width - LABEL_WIDTH) / 2 - spacing.sm);
 
@@ -63,10 +65,18 @@ export function TargetMarker({ sighting, aim, viewport, onPress }: TargetMarkerP
         )}
         <Animated.View style={[styles.labelRow, labelStyle]}>
           <MarkerLabel accessible style={styles.label} testID="target-label">
-            <AppText variant="bodyStrong" numberOfLines={2} isCentered>
+            <AppText
+              variant={isShortScreen ? 'detailStrong' : 'bodyStrong'}
+              numberOfLines={isShortScreen ? 1 : 2}
+              isCentered
+            >
               {sighting.memory.title}
             </AppText>
-            <AppText variant="detailStrong" color="accentText" isCentered>
+            <AppText
+              variant={isShortScreen ? 'captionStrong' : 'detailStrong'}
+              color="accentText"
+              isCentered
+            >
               {formatSightingDetails(sighting)}
             </AppText>
           </MarkerLabel>

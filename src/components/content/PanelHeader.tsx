@@ -26,7 +26,12 @@ export function PanelHeader({ content, isCollapsible, onReport, onClose }: Panel
 
   return (
     <BlurPanel style={styles.header}>
-      <ScrollView nestedScrollEnabled persistentScrollbar indicatorStyle="white">
+      <ScrollView
+        nestedScrollEnabled
+        persistentScrollbar
+        indicatorStyle="white"
+        contentContainerStyle={styles.content}
+      >
         {/* A screen reader speaks truncated text in full, so it needs no button. */}
         <Pressable
           accessible={false}
@@ -75,6 +80,7 @@ export function PanelHeader({ content, isCollapsible, onReport, onClose }: Panel
 
 const styles = StyleSheet.create({
   header: { maxHeight: '45%', flexDirection: 'row', paddingEnd: spacing.sm + spacing.xs },
+  content: { flexGrow: 1, justifyContent: 'center' },
   text: { paddingVertical: spacing.sm + 2, paddingStart: spacing.md, paddingEnd: spacing.xs },
   buttonRow: { flexDirection: 'row-reverse', alignItems: 'center' },
   buttonColumn: { paddingTop: spacing.sm },

@@ -74,7 +74,7 @@ export function DecisionBar({
               {...getButtonProps('activate')}
             />
           )}
-          {memory.status === 'active' && hasReports && (
+          {memory.status === 'active' && (hasReports || activeDecision === 'dismissReports') && (
             <PillButton
               label="Dismiss reports"
               variant="secondary"

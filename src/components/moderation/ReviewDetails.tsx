@@ -6,7 +6,6 @@ import { AppText, ScreenContent, StatusBadge } from '@/components/common';
 import { ContentPanel } from '@/components/content/ContentPanel';
 import { HistoryCard } from '@/components/content/HistoryCard';
 import { spacing } from '@/constants/theme';
-import { useReportedQueue } from '@/hooks/moderation/useModerationQueue';
 import { useReviewSession } from '@/hooks/moderation/useReviewSession';
 
 import { ChangeList } from './ChangeList';
@@ -33,7 +32,7 @@ interface ReviewDetailsProps {
 export function ReviewDetails({ latest, listedStatus }: ReviewDetailsProps) {
   const session = useReviewSession(latest, listedStatus);
   const { memory, opened, conflict } = session;
-  const reports = useReportedQueue().data?.items.find(({ id }) => id === memory.id)?.reports;
+  const reports = latest.reports ?? [];
   const panelHeight = computePanelHeight(memory, useSafeAreaFrame().height);
   const snapshot = memory.status === 'pending' ? memory.lastReviewedSnapshot : null;
   const itemCount = memory.media.length;
@@ -49,7 +48,7 @@ export function ReviewDetails({ latest, listedStatus }: ReviewDetailsProps) {
         {memory.revision !== opened.revision && (
           <ChangeList title="Changed since you opened it" before={opened} after={memory} />
         )}
-        {reports && <ReportList reports={reports} />}
+        {reports.length > 0 && <ReportList reports={reports} />}
         {snapshot && (
           <ChangeList title="Changed since the last decision" before={snapshot} after={memory} />
         )}
@@ -72,7 +71,7 @@ export function ReviewDetails({ latest, listedStatus }: ReviewDetailsProps) {
         <SpotCard memory={memory} />
         <HistoryCard memory={memory} audience="moderator" />
       </ScreenContent>
-      <DecisionBar session={session} hasReports={reports !== undefined} />
+      <DecisionBar session={session} hasReports={reports.length > 0} />
     </>
   );
 }
