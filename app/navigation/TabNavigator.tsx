@@ -2,6 +2,7 @@ import {
   createBottomTabNavigator,
   type BottomTabNavigationOptions,
 } from '@react-navigation/bottom-tabs';
+import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Icon } from '@/components/common';
@@ -22,8 +23,6 @@ const Tabs = createBottomTabNavigator<TabParamList>();
 
 const TAB_BAR_HEIGHT = 56;
 const MAX_BADGE_COUNT = 99;
-/** Anchored at its start, so that a longer count grows away from the icon. */
-const BADGE_POSITION = { start: 22, end: 'auto' } as const;
 
 function describeTab(
   title: string,
@@ -69,8 +68,8 @@ export function TabNavigator() {
         tabBarInactiveTintColor: colors.textSecondary,
         tabBarLabelPosition: 'below-icon',
         tabBarAllowFontScaling: false,
-        tabBarLabelStyle: { ...textVariants.captionStrong, fontSize: 11 },
-        tabBarBadgeStyle: { ...BADGE_POSITION, color: colors.onAccent, fontWeight: '600' },
+        tabBarLabelStyle: styles.label,
+        tabBarBadgeStyle: [styles.badge, { color: colors.onAccent }],
       })}
     >
       <Tabs.Screen name="Map" component={MapScreen} options={describeTab('Map', 'map')} />
@@ -94,3 +93,10 @@ export function TabNavigator() {
     </Tabs.Navigator>
   );
 }
+
+const styles = StyleSheet.create({
+  // The label extends over its button's padding, which four tabs need on a 320 pt screen.
+  label: { ...textVariants.captionStrong, fontSize: 11, marginHorizontal: -5, maxWidth: '120%' },
+  // Anchored at its start, so that a longer count grows away from the icon.
+  badge: { start: 26, end: 'auto', fontSize: 11, fontWeight: '700' },
+});

@@ -21,10 +21,10 @@ export function isWithdrawn({ data, error }: ReturnType<typeof useMemoryQuery>):
   return hasErrorCode(error, 'not_found') || (data !== undefined && data.status !== 'active');
 }
 
-export function useHistoryQuery(memoryId: string | null) {
+export function useHistoryQuery(memoryId: string) {
   const { api } = useRuntime();
   return useQuery({
-    queryKey: queryKeys.forHistory(memoryId ?? ''),
-    queryFn: memoryId ? () => api.listHistory(memoryId) : skipToken,
+    queryKey: queryKeys.forHistory(memoryId),
+    queryFn: () => api.listHistory(memoryId),
   });
 }

@@ -111,6 +111,15 @@ test('an edit during a review must be accepted before it can be decided', async 
   await openReview(page, 'The ferry');
   const notice = page.getByTestId('review-conflict').getByText('The author edited this memory');
 
+  // The spot's map zooms in both directions.
+  for (const [name, zoom] of [
+    ['Zoom in', 18],
+    ['Zoom out', 16],
+  ]) {
+    await getButton(page, name).click();
+    await waitUntil(async () => Math.round((await simulator.getMap()).zoom) === zoom);
+  }
+
   // The server refuses a decision on the old revision.
   await editTitle('The bridge');
   await getButton(page, 'Activate').click();

@@ -1,12 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
 import type { Memory } from '@thenabouts/domain';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { RefreshControl, StyleSheet } from 'react-native';
 
 import { ErrorView, GroupedCell, LoadingView, NoticeBar, ScreenContent } from '@/components/common';
 import { spacing } from '@/constants/theme';
 import type { QueueQuery } from '@/hooks/moderation/useModerationQueue';
+import { usePullToRefresh } from '@/hooks/usePullToRefresh';
 import { getErrorMessage } from '@/services/api/apiError';
 
 import { QueueRow } from './QueueRow';
@@ -19,13 +20,7 @@ interface QueueListProps<Item> {
 export function QueueList<Item extends Memory>({ query, emptyState }: QueueListProps<Item>) {
   const navigation = useNavigation();
   const { data, error, refetch, fetchNextPage, isFetchNextPageError, dataUpdatedAt } = query;
-  const [isPulling, setIsPulling] = useState(false);
-
-  function refreshByPull() {
-    setIsPulling(true);
-    void refetch().finally(() => setIsPulling(false));
-  }
-  const refreshControl = <RefreshControl refreshing={isPulling} onRefresh={refreshByPull} />;
+  const refreshControl = <RefreshControl {...usePullToRefresh(refetch)} />;
 
   if (!data && !error) return <LoadingView label="Loading the queue…" />;
   if (!data?.items.length) {
@@ -41,56 +36,53 @@ export function QueueList<Item extends Memory>({ query, emptyState }: QueueListP
   }
 
   return (
-    <>
-      {query.isRefetchError && (
-        <NoticeBar
-          tone="warning"
-          title="This list may be out of date"
-          message={getErrorMessage(error)}
-          action={{ label: 'Retry', onPress: () => void refetch() }}
-          style={styles.notice}
-        />
+    <FlashList
+      testID="queue-list"
+      data={data.items}
+      keyExtractor={({ id }) => id}
+      renderItem={({ item, index }) => (
+        <GroupedCell index={index} count={data.items.length}>
+          <QueueRow
+            memory={item}
+            nowMs={dataUpdatedAt}
+            onPress={() =>
+              navigation.navigate('Review', { memoryId: item.id, listedStatus: item.status })
+            }
+          />
+        </GroupedCell>
       )}
-      <FlashList
-        testID="queue-list"
-        data={data.items}
-        keyExtractor={({ id }) => id}
-        renderItem={({ item, index }) => (
-          <GroupedCell index={index} count={data.items.length}>
-            <QueueRow
-              memory={item}
-              nowMs={dataUpdatedAt}
-              onPress={() =>
-                navigation.navigate('Review', { memoryId: item.id, listedStatus: item.status })
-              }
-            />
-          </GroupedCell>
-        )}
-        refreshControl={refreshControl}
-        onEndReached={() => {
-          if (query.hasNextPage && !query.isFetchingNextPage && !isFetchNextPageError) {
-            void fetchNextPage();
-          }
-        }}
-        ListFooterComponent={
-          isFetchNextPageError ? (
-            <ErrorView
-              isCompact
-              title="The rest didn’t load"
-              error={error}
-              onRetry={fetchNextPage}
-            />
-          ) : query.hasNextPage ? (
-            <LoadingView isCompact label="Loading more…" />
-          ) : null
+      ListHeaderComponent={
+        query.isRefetchError ? (
+          <NoticeBar
+            tone="warning"
+            title="This list may be out of date"
+            message={getErrorMessage(error)}
+            action={{ label: 'Retry', onPress: () => void refetch() }}
+            style={styles.notice}
+          />
+        ) : null
+      }
+      // Otherwise the notice would be inserted above the visible area.
+      maintainVisibleContentPosition={{ disabled: true }}
+      refreshControl={refreshControl}
+      onEndReached={() => {
+        if (query.hasNextPage && !query.isFetchingNextPage && !isFetchNextPageError) {
+          void fetchNextPage();
         }
-        contentContainerStyle={styles.list}
-      />
-    </>
+      }}
+      ListFooterComponent={
+        isFetchNextPageError ? (
+          <ErrorView isCompact title="The rest didn’t load" error={error} onRetry={fetchNextPage} />
+        ) : query.hasNextPage ? (
+          <LoadingView isCompact label="Loading more…" />
+        ) : null
+      }
+      contentContainerStyle={styles.list}
+    />
   );
 }
 
 const styles = StyleSheet.create({
   list: { paddingHorizontal: spacing.md, paddingTop: spacing.sm, paddingBottom: spacing.lg },
-  notice: { marginHorizontal: spacing.md, marginVertical: spacing.sm },
+  notice: { marginBottom: spacing.md },
 });

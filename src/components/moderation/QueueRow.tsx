@@ -1,4 +1,4 @@
-import { listMediaKinds, type Memory, type ReportedMemory } from '@thenabouts/domain';
+import { listMediaKinds, type Memory } from '@thenabouts/domain';
 import { StyleSheet, View } from 'react-native';
 
 import { Badge, ListRow, MediaKindIcons, Thumbnail } from '@/components/common';
@@ -7,25 +7,22 @@ import { formatWaitingTime } from '@/services/moderation/waitingTime';
 import { formatCount, joinDetails } from '@/utils/format';
 
 interface QueueRowProps {
-  memory: Memory | ReportedMemory;
+  memory: Memory;
   nowMs: number;
   onPress: () => void;
 }
 
 export function QueueRow({ memory, nowMs, onPress }: QueueRowProps) {
-  const isReported = 'reports' in memory;
   return (
     <ListRow
       title={memory.title}
-      subtitle={
-        isReported ? memory.reports[0]?.reason : joinDetails(memory.authorName, memory.placeLabel)
-      }
+      subtitle={memory.reports?.[0]?.reason ?? joinDetails(memory.authorName, memory.placeLabel)}
       leading={<Thumbnail media={memory.media} />}
       onPress={onPress}
       testID="queue-row"
     >
       <View style={styles.details}>
-        {isReported ? (
+        {memory.reportCount ? (
           <Badge tone="danger" icon="flag" label={formatCount(memory.reportCount, 'report')} />
         ) : (
           <Badge

@@ -13,7 +13,7 @@ export function ReportList({ reports }: Pick<ReportedMemory, 'reports'>) {
         <View key={reason} accessible style={styles.report}>
           <Icon name="flag" color="danger" />
           <View style={styles.text}>
-            <AppText variant="bodyStrong">{reason}</AppText>
+            <AppText>{reason}</AppText>
             <AppText variant="detail" color="textSecondary">
               {joinDetails(
                 formatCount(count, 'report'),

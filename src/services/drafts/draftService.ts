@@ -12,7 +12,7 @@ import { createServerMemoryCache } from './serverMemoryCache';
 import { createSyncEngine } from './syncEngine';
 import { isSameVersion, type SyncContext } from './syncPass';
 
-export interface DraftServiceOptions {
+interface DraftServiceOptions {
   api: ApiClient;
   state: DraftStateContainer;
   services: Pick<PlatformServices, 'keyValueStorage' | 'draftFiles' | 'mediaPicker' | 'createUuid'>;
@@ -20,8 +20,6 @@ export interface DraftServiceOptions {
   /** A memory was changed or deleted on the server. */
   onMemoryChange: (id: string) => void;
 }
-
-export type DraftService = ReturnType<typeof createDraftService>;
 
 /** Loads the drafts into `state`. Nothing is sent before `setProfile`. */
 export function createDraftService(options: DraftServiceOptions) {
