@@ -6,7 +6,7 @@ import { test } from 'node:test';
 import { BYTES_PER_MB, UNSUPPORTED_FILE_MESSAGE } from '@thenabouts/domain';
 
 import { encodeWav } from '../../dev/encodeWav';
-import { generateRecording, openMediaInput } from '../support/generateMedia';
+import { addEditList, generateRecording, openMediaInput } from '../support/generateMedia';
 import { setUpMediaBackend } from '../support/mediaBackend';
 import { readMediaFixture } from '../support/mediaFiles';
 import { createJpeg } from '../support/memoryActions';
@@ -118,6 +118,37 @@ for (const [kind, limitSec, limitPattern] of [
     assert.match(await expectRefusal(kind, longFile, 'too_large'), limitPattern);
   });
 }
+
+const uneditedVideo = await generateRecording('video', { durationSec: 130 });
+const editVideo = (...entries) => addEditList(uneditedVideo, entries);
+
+for (const [name, file] of [
+  ['an end', editVideo([0, 30])],
+  ['both ends', editVideo([50, 30])],
+  ['an end, after a delayed start', editVideo([null, 2], [0, 30])],
+  ['an end, in adjoining parts', editVideo([10, 10], [20, 20])],
+]) {
+  test(`neither counts nor stores what an edit list trims from ${name}`, async () => {
+    const { bytes, durationSec } = await storeFile('video', file);
+    const track = await openMediaInput(bytes).getPrimaryVideoTrack();
+    assert.deepEqual([durationSec, (await track.computePacketStats()).packetCount], [30, 300]);
+  });
+}
+
+test('refuses a video whose hidden parts a copy would publish', async () => {
+  const mutedEnding = readMediaFixture('clip.mp4');
+  mutedEnding.writeUInt32BE(500, mutedEnding.lastIndexOf('elst') + 12);
+  for (const file of [editVideo([0, 10], [20, 10]), editVideo([0, 10, 0.5]), mutedEnding]) {
+    assert.match(await expectRefusal('video', file, 'unsupported_type'), /cut or joined/);
+  }
+});
+
+test('stores joined MP3 files whole, or refuses them if their formats differ', async () => {
+  const joinFixtures = (...fileNames) => Buffer.concat(fileNames.map(readMediaFixture));
+  assert.equal((await storeFile('audio', joinFixtures('tone.mp3', 'tone.mp3'))).durationSec, 4);
+  const mixedFile = joinFixtures('cover-art.mp3', 'tone.mp3');
+  assert.match(await expectRefusal('audio', mixedFile, 'unsupported_type'), /cut or joined/);
+});
 
 test('refuses a video with an impossible pixel aspect ratio', async () => {
   const file = readMediaFixture('clip.mp4');

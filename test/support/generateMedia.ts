@@ -71,3 +71,31 @@ export async function generateRecording(
   await output.finalize();
   return Buffer.from(output.target.buffer);
 }
+
+/** Gives a generated video an edit list. An entry with a null `startSec` plays nothing. */
+export function addEditList(file, entries) {
+  const readTimescale = (boxType) => file.readUInt32BE(file.lastIndexOf(boxType) + 16);
+  const box = Buffer.alloc(24 + entries.length * 12);
+  for (const [offset, boxType] of [
+    [0, 'edts'],
+    [8, 'elst'],
+  ]) {
+    box.writeUInt32BE(box.length - offset, offset);
+    box.write(boxType, offset + 4);
+  }
+  box.writeUInt32BE(entries.length, 20);
+  for (const [index, [startSec, durationSec, playbackRate = 1]] of entries.entries()) {
+    const entry = box.subarray(24 + index * 12);
+    entry.writeUInt32BE(durationSec * readTimescale('mvhd'), 0);
+    entry.writeInt32BE(startSec === null ? -1 : startSec * readTimescale('mdhd'), 4);
+    entry.writeInt32BE(playbackRate * 0x10000, 8);
+  }
+  // The index follows the packets, so enlarging it moves none of them.
+  const offset = file.lastIndexOf('mdia') - 4;
+  const result = Buffer.concat([file.subarray(0, offset), box, file.subarray(offset)]);
+  for (const boxType of ['moov', 'trak']) {
+    const sizeOffset = result.lastIndexOf(boxType) - 4;
+    result.writeUInt32BE(result.readUInt32BE(sizeOffset) + box.length, sizeOffset);
+  }
+  return result;
+}

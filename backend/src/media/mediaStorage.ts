@@ -1,8 +1,9 @@
 import { randomUUID } from 'node:crypto';
-import { access, constants, mkdir, open, readdir, rename, rm, stat } from 'node:fs/promises';
+import { access, constants, mkdir, readdir, rename, rm, stat } from 'node:fs/promises';
 import path from 'node:path';
 
 import { OperatorError } from '../operatorError';
+import { withOpenFile } from './fileAccess';
 import { getThumbnailPath } from './fileNames';
 import type { ProcessingPaths } from './processing/types';
 
@@ -22,13 +23,8 @@ export interface MediaStorage {
   deleteTemporaryFiles: (modifiedBefore: Date) => Promise<void>;
 }
 
-async function syncToDisk(fileOrDirectory: string): Promise<void> {
-  const handle = await open(fileOrDirectory, 'r');
-  try {
-    await handle.sync();
-  } finally {
-    await handle.close();
-  }
+function syncToDisk(fileOrDirectory: string): Promise<void> {
+  return withOpenFile(fileOrDirectory, 'r', (handle) => handle.sync());
 }
 
 async function removeFiles(filePaths: string[]): Promise<void> {

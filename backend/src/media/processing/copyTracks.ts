@@ -1,4 +1,4 @@
-import { open, type FileHandle } from 'node:fs/promises';
+import type { FileHandle } from 'node:fs/promises';
 
 import {
   Conversion,
@@ -10,6 +10,7 @@ import {
   type StreamTargetChunk,
 } from 'mediabunny';
 
+import { withOpenFile } from '../fileAccess';
 import { createUnsupportedCodecError } from './rejections';
 
 const WRITE_CHUNK_SIZE_BYTES = 2 ** 20;
@@ -27,10 +28,9 @@ function createFileTarget(file: FileHandle): StreamTarget {
   return new StreamTarget(stream, { chunked: true, chunkSize: WRITE_CHUNK_SIZE_BYTES });
 }
 
-/** Copies the packets of `tracks` into a new file without tags, and returns its size in bytes. */
-export async function copyTracks(
-  input: Input,
-  tracks: InputTrack[],
+/** Copies `tracks` up to `endSec` into a new file without tags, and returns its size in bytes. */
+export function copyTracks(
+  { input, tracks, endSec }: { input: Input; tracks: InputTrack[]; endSec: number },
   format: OutputFormat,
   outputPath: string,
 ): Promise<number> {
@@ -40,8 +40,7 @@ export async function copyTracks(
       ? { maximumPacketCount: (await track.computePacketStats()).packetCount }
       : { discard: true };
 
-  const file = await open(outputPath, 'w');
-  try {
+  return withOpenFile(outputPath, 'w', async (file) => {
     const output = new Output({ format, target: createFileTarget(file) });
     const conversion = await Conversion.init({
       input,
@@ -50,6 +49,7 @@ export async function copyTracks(
       audio: getTrackOptions,
       // An MP3's encoder delay starts it before zero, which needs `shiftTolerance`.
       copy: { mode: 'forced', shiftTolerance: Infinity },
+      trim: { end: endSec },
       tags: {},
     });
     const lostTrack = tracks.find((track) => !conversion.utilizedTracks.includes(track));
@@ -58,7 +58,5 @@ export async function copyTracks(
     for (const track of output.tracks) delete track.metadata.name;
     await conversion.execute();
     return (await file.stat()).size;
-  } finally {
-    await file.close();
-  }
+  });
 }

@@ -35,6 +35,13 @@ export function createUnsupportedCodecError(trackType: 'audio' | 'video'): HttpE
   );
 }
 
+export function createUnsupportedEditError(kind: FileMediaKind): HttpError {
+  return new HttpError(
+    'unsupported_type',
+    `This ${MEDIA_KIND_NOUNS[kind]} was cut or joined in a way that not every phone can play. Export it as a new file and add that.`,
+  );
+}
+
 export function createPixelLimitError(maxPixelCount: number): HttpError {
   return new HttpError(
     'too_large',

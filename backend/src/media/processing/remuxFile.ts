@@ -17,10 +17,13 @@ import {
 } from 'mediabunny';
 
 import { HttpError } from '../../http/httpError';
+import { computePlaybackEndSec } from './computePlaybackEnd';
 import { copyTracks } from './copyTracks';
+import { hasMp3FormatChange } from './hasMp3FormatChange';
 import {
   createCorruptFileError,
   createUnsupportedCodecError,
+  createUnsupportedEditError,
   createUnsupportedFileError,
 } from './rejections';
 import { selectTracks, type TrackSelection } from './selectTracks';
@@ -77,19 +80,24 @@ export async function remuxFile({ paths, declaredKind }: RemuxTask): Promise<Pro
     const selection = await selectTracks(input, declaredKind).catch(rethrowDemuxerError);
     const { kind, videoTrack, audioTracks } = selection;
     const tracks = videoTrack ? [videoTrack, ...audioTracks] : audioTracks;
+    const inputFormat = await input.getFormat();
+    if (inputFormat === MP3 && (await hasMp3FormatChange(input, paths.inputPath))) {
+      throw createUnsupportedEditError(kind);
+    }
 
     const startSec = Math.max(0, await input.getFirstTimestamp(tracks));
-    const durationSec = (await input.computeDuration(tracks)) - startSec;
+    const endSec = await computePlaybackEndSec(paths.inputPath, tracks, kind);
+    const durationSec = endSec - startSec;
     const durationViolation = findDurationViolation(kind, durationSec);
     if (durationViolation) throw new HttpError('too_large', durationViolation);
     if (durationSec <= 0) throw createCorruptFileError(kind);
 
-    const extension = selectExtension(await input.getFormat(), selection);
+    const extension = selectExtension(inputFormat, selection);
     const format = OUTPUT_FORMAT_BY_EXTENSION[extension];
     return {
       extension,
       ...(await measureUprightSize(videoTrack)),
-      sizeBytes: await copyTracks(input, tracks, format, paths.outputPath),
+      sizeBytes: await copyTracks({ input, tracks, endSec }, format, paths.outputPath),
       durationSec: Math.max(1, Math.round(durationSec)),
     };
   } finally {
