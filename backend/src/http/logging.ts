@@ -4,7 +4,7 @@ import type { FastifyInstance, FastifyServerOptions } from 'fastify';
 
 import type { ServerConfig } from '../dependencies';
 
-const QUERY_STRING_OR_EMAIL = /\?\S+=\S*|[\w.+'-]{1,64}@[\w.-]+/g;
+const QUERY_STRING_OR_EMAIL = /\?\S+=\S*|[^\s/@]{1,64}@[^\s/]+/g;
 
 function redactText(text = ''): string {
   return text.replace(QUERY_STRING_OR_EMAIL, '[redacted]');

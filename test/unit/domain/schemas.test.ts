@@ -80,10 +80,17 @@ test('a blank or non-decimal coordinate is an error, not zero', () => {
   }
 });
 
-test('an e-mail address is trimmed and lower-cased', () => {
+test('an e-mail address is normalized, and must be one whole address', () => {
   assert.equal(emailSchema.parse(' Name+Tag@Example.ORG\n'), 'name+tag@example.org');
+  assert.equal(emailSchema.parse('Anna＠Mu\u0308ller.de'), 'anna@müller.de');
+  for (const address of ['r&d@example.org', "o'neill@example.co.uk", 'a@example.xn--p1ai']) {
+    assert.equal(emailSchema.parse(address), address);
+  }
   for (const input of [
     'name',
+    'name@example',
+    'name@example..org',
+    'Name <name@example.org>',
     'a@example.org, b@example.org',
     'a@example.org\r\nBcc: b@example.org',
   ]) {
