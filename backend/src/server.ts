@@ -8,6 +8,7 @@ import type { Dependencies } from './dependencies';
 import { MINUTE_MS } from './duration';
 import { geoRoutes } from './geo/geoRoutes';
 import { registerBodyParsers } from './http/bodyParsers';
+import { sendClientErrorReply } from './http/clientErrorHandler';
 import { registerDefaultHeaders } from './http/defaultHeaders';
 import { createUnknownRouteError, sendErrorReply } from './http/errorHandler';
 import { registerGracefulClose } from './http/gracefulClose';
@@ -50,6 +51,7 @@ export function createServer(dependencies: Dependencies): FastifyInstance {
     connectionTimeout: SOCKET_IDLE_TIMEOUT_MS,
     bodyLimit: MAX_JSON_BODY_BYTES,
     frameworkErrors: sendErrorReply,
+    clientErrorHandler: sendClientErrorReply,
     // Fastify's own 503 has no error code, and the database stays open until the last reply.
     return503OnClosing: false,
   });

@@ -8,7 +8,7 @@ import { OperatorError } from './operatorError';
 
 const MIN_SIGNING_SECRET_LENGTH = 32;
 
-export const DEFAULT_PORT = 4000;
+const DEFAULT_PORT = 4000;
 export const portSchema = z.coerce
   .number('must be a port number from 1 to 65535')
   .int()

@@ -8,7 +8,7 @@ import { createDatabaseIfMissing, executeStatement } from '../../backend/src/dat
 import { waitUntil } from './waitUntil';
 
 /** Returns `databaseUrl` with another database name. The host may be empty, as for a socket. */
-export function replaceDatabaseName(databaseUrl, name) {
+function replaceDatabaseName(databaseUrl, name) {
   return databaseUrl.replace(/^(\w+:\/\/[^/?]*)[^?]*/, `$1/${name}`);
 }
 

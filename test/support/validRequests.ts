@@ -54,7 +54,7 @@ export function buildValidRequests({ memory, code, file }) {
 }
 
 /** The values of `params` and `query` are inserted as they are, so that they can be malformed. */
-export function formatTarget({ route, params, query = {} }) {
+function formatTarget({ route, params, query = {} }) {
   const queryString = Object.entries(query)
     .filter(([, value]) => value !== undefined)
     .map((entry) => entry.join('='))

@@ -4,7 +4,7 @@ import { errorCodes, type FastifyInstance } from 'fastify';
 
 import { HttpError } from './httpError';
 
-/** Accepts UTF-8 JSON only, and treats an empty body of any content type as an empty object. */
+/** Accepts UTF-8 JSON only, and treats `null`, or an empty body of any content type, as `{}`. */
 export function registerBodyParsers(server: FastifyInstance): void {
   const parseJson = server.getDefaultJsonParser('error', 'error');
   server.removeAllContentTypeParsers();
@@ -20,7 +20,7 @@ export function registerBodyParsers(server: FastifyInstance): void {
   );
 
   server.addHook('preValidation', (request, _reply, done) => {
-    if (request.body === undefined) request.body = {};
+    request.body ??= {};
     done();
   });
 

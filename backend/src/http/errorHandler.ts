@@ -9,19 +9,28 @@ export function createUnknownRouteError(): HttpError {
   return new HttpError('not_found', 'There is nothing at this address.');
 }
 
+export function createMalformedRequestError(): HttpError {
+  return new HttpError('invalid_input', 'This request could not be read.');
+}
+
+export function createOversizedRequestError(): HttpError {
+  return new HttpError('too_large', 'This request is too large.');
+}
+
 function toHttpError(error: FastifyError | HttpError): HttpError {
   if (error instanceof HttpError) return error;
   const { validation, statusCode = 500 } = error;
-  if (validation) {
+  // Only a field's schema has a message for the user; a body that is no object has none.
+  if (validation?.every(({ instancePath }) => instancePath !== '/')) {
     const messages = new Set(validation.map(({ message }) => message));
     return new HttpError('invalid_input', [...messages].join(' '));
   }
   if (statusCode === 404) return createUnknownRouteError();
-  if (statusCode === 413) return new HttpError('too_large', 'This request is too large.');
+  if (statusCode === 413) return createOversizedRequestError();
   if (statusCode === 415) {
     return new HttpError('unsupported_type', 'This request has an unsupported content type.');
   }
-  if (statusCode < 500) return new HttpError('invalid_input', 'This request could not be read.');
+  if (statusCode < 500) return createMalformedRequestError();
   if (error instanceof MailDeliveryError) {
     return new HttpError(
       'unavailable',

@@ -54,6 +54,9 @@ export const fileRoutes: RoutePlugin = (server, dependencies, done) => {
       if (!record || !(isPublic || hasValidSignature(dependencies, fileName, request.query))) {
         throw new HttpError('not_found', 'This file is no longer available.');
       }
+      // This request header addresses caches, but `sendFile` takes it as a reason not to give 304.
+      // `fetch` sends it with every If-None-Match.
+      delete request.raw.headers['cache-control'];
       // `no-cache` lets a cache keep the bytes, but makes it pass this check before each reuse.
       return reply
         .header('cache-control', `${isPublic ? 'public' : 'private'}, no-cache`)

@@ -17,11 +17,7 @@ export function getMemoryTarget(request: {
   return { memoryId: request.params.id, profileId: requireProfile(request).id };
 }
 
-export function createMemoryNotFoundError(): HttpError {
-  return new HttpError('not_found', 'This memory is no longer available.');
-}
-
-export function isVisibleTo(memory: AccessFields, viewer: ProfileRow | null): boolean {
+function isVisibleTo(memory: AccessFields, viewer: ProfileRow | null): boolean {
   if (memory.status === 'active' || memory.ownerId === viewer?.id) return true;
   return memory.status !== 'draft' && viewer?.isModerator === true;
 }
@@ -36,7 +32,9 @@ export function requireVisibleMemory<Memory extends AccessFields>(
   memory: Memory | undefined,
   viewer: ProfileRow | null,
 ): Memory {
-  if (!memory || !isVisibleTo(memory, viewer)) throw createMemoryNotFoundError();
+  if (!memory || !isVisibleTo(memory, viewer)) {
+    throw new HttpError('not_found', 'This memory is no longer available.');
+  }
   return memory;
 }
 

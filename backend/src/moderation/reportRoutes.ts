@@ -21,6 +21,8 @@ export const reportRoutes: RoutePlugin = (server, dependencies, done) => {
       },
     },
     async (request, reply) => {
+      // A report that is refused does not count towards the limit.
+      requireVisibleMemory(await findMemory(database, request.params.id), null);
       const clientAddress = getClientAddress(request);
       await getRateLimitCounter(dependencies, 'reportsByClient', clientAddress).addHit();
       await createReport(dependencies, request.params.id, request.body.reason);

@@ -47,7 +47,7 @@ export function acceptNumericText<Schema extends z.ZodType>(schema: Schema) {
   );
 }
 
-export function createRangeSchema(label: string, min: number, max: number) {
+function createRangeSchema(label: string, min: number, max: number) {
   return z
     .number(`${label} must be a number from ${formatInteger(min)} to ${formatInteger(max)}.`)
     .min(min)

@@ -1,4 +1,5 @@
 import assert from 'node:assert/strict';
+import { randomUUID } from 'node:crypto';
 import { after, before, beforeEach, test } from 'node:test';
 
 import { createSignInCode } from '../../../backend/src/auth/signInCodes';
@@ -90,8 +91,10 @@ test('the addresses of one IPv6 /64 share a limit', async () => {
   }
 });
 
-test('a client can send 20 reports an hour', async () => {
+test('a client can send 20 reports an hour, not counting refused ones', async () => {
   const { id } = await createMemoryInStatus(await signInRoles(backend), 'active');
+  const absentReport = backend.visitor.post(`/memories/${randomUUID()}/report`, { reason: 'Spam' });
+  await expectError(absentReport, 404, 'not_found');
   const sendRequest = ({ visitor }) => visitor.post(`/memories/${id}/report`, { reason: 'Spam' });
   assert.deepEqual(await countStatuses(22, sendRequest), { 204: 20, 429: 2 });
 });

@@ -6,6 +6,7 @@ import fc from 'fast-check';
 
 import { HOUR_MS } from '../../../backend/src/duration';
 import { populateDeployment } from '../../support/deploymentState';
+import { expectError, expectSuccess } from '../../support/httpClient';
 import { createJpeg, createMemoryInStatus } from '../../support/memoryActions';
 import { startTestBackend } from '../../support/testBackend';
 import { buildValidRequests, sendRequest } from '../../support/validRequests';
@@ -67,3 +68,15 @@ for (const [endpointIndex, endpoint] of backend.endpoints.entries()) {
     }
   });
 }
+
+test('a request line over the parser’s limit gets an error body', async () => {
+  await expectError(backend.visitor.get(`/geo/search?q=${'x'.repeat(20_000)}`), 413, 'too_large');
+});
+
+test('a null body counts as absent, and another non-object gets a message for the user', async () => {
+  const { client, request } = await createTarget('POST /moderation/:id/activate');
+  const sendBody = (rawBody) =>
+    sendRequest(client, { ...request, rawBody, headers: { 'content-type': 'application/json' } });
+  assert.match(await expectError(sendBody('[]'), 400, 'invalid_input'), /could not be read/);
+  assert.equal((await expectSuccess(sendBody('null'))).status, 'active');
+});
