@@ -18,6 +18,7 @@ import { useSelectedMemory } from '@/hooks/map/useSelectedMemory';
 import { useWalkingRoute } from '@/hooks/map/useWalkingRoute';
 import { useLocationState, useMapState } from '@/hooks/useAppStores';
 import { groupBySpot } from '@/services/map/nearbyMemories';
+import { limitInsets } from '@/services/map/viewport';
 
 export function MapScreen() {
   const safeArea = useSafeAreaInsets();
@@ -44,15 +45,12 @@ export function MapScreen() {
 
   const [screenHeight, setScreenHeight] = useState(0);
   const [topInset, setTopInset] = useState(safeArea.top);
-  const [lowFraction, middleFraction] = SHEET_SNAP_FRACTIONS;
+  const [lowFraction] = SHEET_SNAP_FRACTIONS;
   const [listHeightFraction, setListHeightFraction] = useState<number>(lowFraction);
   const [footerTopY, setFooterTopY] = useState<number | null>(null);
   const footerHeight = footerTopY === null ? screenHeight * lowFraction : screenHeight - footerTopY;
   const sheetHeight = selectedMemory ? footerHeight : screenHeight * listHeightFraction;
-  const insets = {
-    top: topInset,
-    bottom: Math.round(Math.min(sheetHeight, screenHeight * middleFraction)),
-  };
+  const insets = limitInsets({ top: topInset, bottom: sheetHeight }, screenHeight);
   const viewport = useMapViewport({
     nearbyList,
     selectedMemory,

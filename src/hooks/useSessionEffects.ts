@@ -7,6 +7,7 @@ import { useRuntime } from '@/contexts/RuntimeContext';
 import { queryKeys } from '@/services/api/queryKeys';
 
 import { useSessionState } from './useAppStores';
+import { useSessionGuard } from './useSessionGuard';
 
 /**
  * Opens the sign-in screen for a sign-in link and for an expired session, over whatever is open.
@@ -33,7 +34,7 @@ export function useSessionEffects() {
 
   useQuery({
     queryKey: queryKeys.profile,
-    enabled: isSignedIn,
+    enabled: useSessionGuard(isSignedIn),
     queryFn: async () => {
       const profile = await api.getProfile();
       sessionStore.getState().setProfile(profile);

@@ -8,6 +8,11 @@ export type MapViewport =
   | { center: Coordinates; /** Omitted: keep the current zoom. */ zoom?: number }
   | { bounds: [west: number, south: number, east: number, north: number] };
 
+export interface MapInsets {
+  top: number;
+  bottom: number;
+}
+
 export interface MapMarker {
   id: string;
   coordinates: Coordinates;
@@ -47,7 +52,7 @@ export interface MapViewProps {
    * Heights that panels cover. A viewport is fitted between them, and the attribution is drawn
    * above the lower one. A change of insets alone does not move the map.
    */
-  insets?: { top: number; bottom: number };
+  insets?: MapInsets;
   /** Later markers are drawn over earlier ones. */
   markers: MapMarker[];
   /** Later overlays are drawn over earlier ones, all of them under the markers. */

@@ -1,3 +1,4 @@
+import { isLowAccuracy } from '@thenabouts/domain';
 import { createStore } from 'zustand/vanilla';
 
 import type { PermissionStatus, Unsubscribe } from '@/models/device';
@@ -18,7 +19,9 @@ export interface LocationState {
   enableLocation: () => Promise<void>;
 }
 
-export type LocationStore = ReturnType<typeof createLocationStore>;
+export function selectHasLowAccuracy({ fix }: LocationState): boolean {
+  return fix !== null && isLowAccuracy(fix.accuracyM);
+}
 
 /** Whether the user has to act before the app can get a fix. */
 export function selectIsLocationOff({ permission, isUnavailable }: LocationState): boolean {

@@ -33,8 +33,6 @@ export interface MapState {
   releaseFraming: () => void;
 }
 
-export type MapStore = ReturnType<typeof createMapStore>;
-
 /** The point around which memories are loaded. */
 export function selectNearbyCenter(state: MapState): Coordinates | null {
   return state.browsedPlace ?? state.userAnchor;

@@ -17,8 +17,6 @@ export interface SessionState {
   endSession: (cause: 'signedOut' | 'expired') => Promise<void>;
 }
 
-export type SessionStore = ReturnType<typeof createSessionStore>;
-
 /** The profile is stored beside the token, so that drafts open without a connection. */
 export function createSessionStore({
   keyValueStorage,

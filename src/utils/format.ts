@@ -1,4 +1,4 @@
-import { CAMERA_RANGE_M, formatInteger, WALK_RANGE_M } from '@thenabouts/domain';
+import { CAMERA_RANGE_M, formatInteger, WALK_RANGE_M, type Coordinates } from '@thenabouts/domain';
 
 /** "60 m", "1,000 m", "3.0 km". A distance within camera range is never rounded up to its limit. */
 export function formatDistance(distanceM: number): string {
@@ -25,6 +25,11 @@ export function joinDetails(...parts: (string | number | null | undefined | fals
   return parts.filter(Boolean).join(' · ');
 }
 
-export function formatCount(count: number, singular: string, plural = `${singular}s`): string {
-  return `${formatInteger(count)} ${count === 1 ? singular : plural}`;
+export function formatCount(count: number, noun: string): string {
+  return `${formatInteger(count)} ${noun}${count === 1 ? '' : 's'}`;
+}
+
+/** "48.40985, 15.61521", which is precise to about a metre. */
+export function formatCoordinates({ lat, lng }: Coordinates): string {
+  return `${lat.toFixed(5)}, ${lng.toFixed(5)}`;
 }

@@ -56,10 +56,13 @@ test('a contributor renames their profile, becomes a moderator and signs out', a
   await returnFromBackground(simulator);
   await page.getByTestId('tab-ReviewQueue').waitFor();
 
+  const requestedPaths = [];
+  page.on('request', (request) => requestedPaths.push(new URL(request.url()).pathname));
   await page.getByTestId('account-screen').getByRole('button', { name: 'Sign out' }).click();
   await page.getByTestId('tab-ReviewQueue').waitFor({ state: 'detached' });
   await waitUntil(async () => (await client.get('/me')).status === 401);
   assert.equal(await getSignInScreen(page).count(), 0);
+  assert.equal(requestedPaths.includes('/me'), false);
 });
 
 test('deleting the account removes its memories and the drafts on the phone', async () => {

@@ -3,7 +3,6 @@ import { INTERNET_REQUIRED_MESSAGE } from '@/constants/messages';
 import { useRuntime } from '@/contexts/RuntimeContext';
 import { useAnnouncement } from '@/hooks/camera/useAnnouncement';
 import type { CameraBlocker } from '@/hooks/camera/useCameraBlocker';
-import { useIsShortScreen } from '@/hooks/camera/useIsShortScreen';
 
 import { CenteredCard } from './CenteredCard';
 
@@ -55,7 +54,6 @@ interface BlockerCardProps {
 /** Explains why camera mode cannot go on, and offers the way forward. */
 export function BlockerCard({ blocker, onRequestCamera, onExit }: BlockerCardProps) {
   const { services, locationStore } = useRuntime();
-  const isShortScreen = useIsShortScreen();
   const actions: Partial<Record<CameraBlocker, PillButtonProps>> = {
     withdrawn: { label: 'Find another', onPress: onExit },
     cameraUndetermined: { label: 'Continue', onPress: onRequestCamera },
@@ -70,12 +68,7 @@ export function BlockerCard({ blocker, onRequestCamera, onExit }: BlockerCardPro
 
   return (
     <CenteredCard>
-      <StateView
-        {...BLOCKER_CONTENT[blocker]}
-        action={actions[blocker]}
-        isCompact={isShortScreen}
-        testID="camera-blocker"
-      />
+      <StateView {...BLOCKER_CONTENT[blocker]} action={actions[blocker]} testID="camera-blocker" />
     </CenteredCard>
   );
 }

@@ -5,9 +5,9 @@ import Animated, { FadeIn } from 'react-native-reanimated';
 import { ErrorView, LoadingView } from '@/components/common';
 import { ContentPanel } from '@/components/content/ContentPanel';
 import { useAnnouncement } from '@/hooks/camera/useAnnouncement';
-import { useIsShortScreen } from '@/hooks/camera/useIsShortScreen';
 import { useOverlayInsets } from '@/hooks/camera/useOverlayInsets';
 import type { TargetMemory } from '@/hooks/camera/useTargetMemory';
+import { useIsShortScreen } from '@/hooks/useIsShortScreen';
 import type { Viewport } from '@/services/capture/projection';
 
 import { CenteredCard } from './CenteredCard';

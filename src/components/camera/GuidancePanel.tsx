@@ -5,7 +5,7 @@ import type { SharedValue } from 'react-native-reanimated';
 import { AppText, BlurPanel, Icon, PillButton, type IconName } from '@/components/common';
 import { radii, spacing } from '@/constants/theme';
 import { useAnnouncement } from '@/hooks/camera/useAnnouncement';
-import { useIsShortScreen } from '@/hooks/camera/useIsShortScreen';
+import { useIsShortScreen } from '@/hooks/useIsShortScreen';
 import { defineStyles } from '@/hooks/usePalette';
 import type { CompassStatus } from '@/models/pose';
 import type { AimInstruction, Sighting } from '@/models/sighting';
@@ -102,7 +102,7 @@ export function GuidancePanel({
 
 const useStyles = defineStyles(({ colors }) => ({
   panel: { padding: spacing.md, gap: spacing.sm + spacing.xs, borderRadius: radii.sheet },
-  compactPanel: { paddingVertical: spacing.sm + spacing.xs, gap: spacing.xs },
+  compactPanel: { paddingVertical: spacing.sm + spacing.xs, gap: spacing.xs + 2 },
   hint: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -2,7 +2,7 @@ import { View } from 'react-native';
 
 import { AppText, Icon, type IconName } from '@/components/common';
 import { radii, spacing } from '@/constants/theme';
-import { useIsShortScreen } from '@/hooks/camera/useIsShortScreen';
+import { useIsShortScreen } from '@/hooks/useIsShortScreen';
 import { defineStyles } from '@/hooks/usePalette';
 
 export interface GuidanceRowProps {

@@ -4,7 +4,7 @@ import { AppText, Touchable } from '@/components/common';
 import { spacing } from '@/constants/theme';
 import type { AimValues } from '@/hooks/camera/useAimValues';
 import { useAnimatedBearing } from '@/hooks/camera/useAnimatedBearing';
-import { useIsShortScreen } from '@/hooks/camera/useIsShortScreen';
+import { useIsShortScreen } from '@/hooks/useIsShortScreen';
 import { defineStyles } from '@/hooks/usePalette';
 import type { Sighting } from '@/models/sighting';
 import { projectBearing, type Viewport } from '@/services/capture/projection';

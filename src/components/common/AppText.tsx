@@ -5,7 +5,7 @@ import { textVariants, type ColorName, type TextVariant } from '@/constants/them
 import { FontScaleCapContext } from '@/contexts/AppearanceContext';
 import { usePalette } from '@/hooks/usePalette';
 
-export interface AppTextProps extends TextProps {
+interface AppTextProps extends TextProps {
   variant?: TextVariant;
   color?: ColorName;
   isCentered?: boolean;

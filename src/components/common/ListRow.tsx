@@ -18,7 +18,7 @@ interface ListRowProps extends PropsWithChildren {
   testID?: string;
 }
 
-/** A row of a grouped list. Children appear under the subtitle. */
+/** A row of a grouped list. Children appear under the subtitle. Only a pressable row truncates. */
 export function ListRow({
   title,
   titleColor,
@@ -33,11 +33,11 @@ export function ListRow({
     <>
       {leading}
       <View style={styles.text}>
-        <AppText variant="bodyStrong" color={titleColor} numberOfLines={3}>
+        <AppText variant="bodyStrong" color={titleColor} numberOfLines={onPress && 3}>
           {title}
         </AppText>
         {subtitle ? (
-          <AppText variant="detail" color="textSecondary">
+          <AppText variant="detail" color="textSecondary" numberOfLines={onPress && 3}>
             {subtitle}
           </AppText>
         ) : null}

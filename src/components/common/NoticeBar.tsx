@@ -9,7 +9,7 @@ import { BlurPanel } from './BlurPanel';
 import { Icon, type IconName } from './Icon';
 import { PillButton, type PillButtonProps } from './PillButton';
 
-export const TONE_ICONS: Record<Tone, IconName> = {
+const TONE_ICONS: Record<Tone, IconName> = {
   info: 'information-circle',
   success: 'checkmark-circle',
   warning: 'warning',
@@ -103,5 +103,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.md,
     paddingVertical: spacing.sm,
   },
-  pillText: { flexShrink: 1 },
+  pillText: { flexShrink: 1, minWidth: 0 },
 });

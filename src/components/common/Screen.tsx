@@ -15,7 +15,10 @@ import { defineStyles } from '@/hooks/usePalette';
 import { AppText } from './AppText';
 import { RoundButton } from './RoundButton';
 
-/** The ground of every screen but the map and the camera: clear of the status bar and keyboard. */
+/** A large title stays in place, so it must not wrap and take the height of the list under it. */
+const LARGE_TITLE_MAX_FONT_SCALE = 1.1;
+
+/** The container of every screen but the map and the camera: clear of the status bar and keyboard. */
 export function Screen({ testID, children }: PropsWithChildren<{ testID?: string }>) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
@@ -58,7 +61,7 @@ export function LargeTitle({ title, trailing }: TitleProps) {
       <AppText
         role="heading"
         variant="largeTitle"
-        maxFontSizeMultiplier={OVERLAY_MAX_FONT_SCALE}
+        maxFontSizeMultiplier={LARGE_TITLE_MAX_FONT_SCALE}
         style={styles.title}
       >
         {title}

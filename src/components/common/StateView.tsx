@@ -2,6 +2,7 @@ import type { PropsWithChildren } from 'react';
 import { ActivityIndicator, View } from 'react-native';
 
 import { radii, spacing } from '@/constants/theme';
+import { useIsShortScreen } from '@/hooks/useIsShortScreen';
 import { defineStyles, usePalette } from '@/hooks/usePalette';
 import { getErrorMessage } from '@/services/api/apiError';
 
@@ -30,18 +31,33 @@ export function StateView({
   children,
 }: StateViewProps) {
   const styles = useStyles();
+  const isShortScreen = useIsShortScreen();
+  const isDense = isCompact === true || isShortScreen;
   return (
-    <View style={[styles.container, isCompact && styles.compact]} testID={testID}>
+    <View
+      style={[styles.container, isDense && styles.dense, isCompact && styles.compact]}
+      testID={testID}
+    >
       {icon && (
-        <View style={styles.iconCircle}>
-          <Icon name={icon} size={32} color="accentText" />
+        <View style={[styles.iconCircle, isShortScreen && styles.smallIconCircle]}>
+          <Icon name={icon} size={isShortScreen ? 24 : 32} color="accentText" />
         </View>
       )}
-      <AppText role="heading" variant={isCompact ? 'subheading' : 'heading'} isCentered>
+      <AppText
+        role="heading"
+        variant={isDense ? 'subheading' : 'heading'}
+        isCentered
+        style={styles.text}
+      >
         {title}
       </AppText>
       {message ? (
-        <AppText variant={isCompact ? 'detail' : 'body'} color="textSecondary" isCentered>
+        <AppText
+          variant={isDense ? 'detail' : 'body'}
+          color="textSecondary"
+          isCentered
+          style={styles.text}
+        >
           {message}
         </AppText>
       ) : null}
@@ -95,6 +111,7 @@ const useStyles = defineStyles(({ colors }) => ({
     gap: spacing.sm,
     padding: spacing.lg,
   },
+  dense: { padding: spacing.md },
   compact: { flexGrow: 0, padding: spacing.md },
   iconCircle: {
     width: 72,
@@ -105,5 +122,7 @@ const useStyles = defineStyles(({ colors }) => ({
     justifyContent: 'center',
     backgroundColor: colors.accentFill,
   },
+  smallIconCircle: { width: spacing.xxl, height: spacing.xxl, marginBottom: 0 },
+  text: { alignSelf: 'stretch' },
   action: { marginTop: spacing.sm, maxWidth: '100%' },
 }));

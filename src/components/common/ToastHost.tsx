@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import FlashMessage, { type MessageComponentProps } from 'react-native-flash-message';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { spacing } from '@/constants/theme';
+import { sizes, spacing, themes } from '@/constants/theme';
 import type { ToastTone } from '@/hooks/useToast';
 
 import { HudScope } from './HudScope';
@@ -15,7 +15,12 @@ function Toast({ message }: MessageComponentProps) {
   return (
     <View style={[styles.toast, { paddingTop: insets.top + spacing.sm }]}>
       <HudScope>
-        <NoticePill testID="toast" message={message.message} tone={message.type as ToastTone} />
+        <NoticePill
+          testID="toast"
+          message={message.message}
+          tone={message.type as ToastTone}
+          style={styles.pill}
+        />
       </HudScope>
     </View>
   );
@@ -32,5 +37,11 @@ export function ToastHost() {
 
 const styles = StyleSheet.create({
   host: { position: 'absolute', inset: 0, pointerEvents: 'none' },
-  toast: { paddingHorizontal: spacing.md },
+  // Opaque and as large as a title bar, so that the heading under it does not show around its text.
+  pill: {
+    alignSelf: 'stretch',
+    minHeight: sizes.touchTarget + spacing.md,
+    backgroundColor: themes.hud.colors.neutral,
+  },
+  toast: { paddingHorizontal: spacing.sm },
 });

@@ -7,7 +7,7 @@ import { defineStyles } from '@/hooks/usePalette';
 import type { Draft, DraftContent } from '@/models/draft';
 import { toDraftContent } from '@/services/drafts/draftContent';
 import { joinDetails } from '@/utils/format';
-import { formatCoordinates } from '@/utils/formatCoordinates';
+import { formatCoordinates } from '@/utils/format';
 
 const FIELD_LABELS: Record<string, string> = {
   title: 'Title',

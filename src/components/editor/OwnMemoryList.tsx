@@ -1,10 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
-import { memo, useState, type ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { GroupedCell } from '@/components/common';
 import { spacing } from '@/constants/theme';
+import { usePullToRefresh } from '@/hooks/usePullToRefresh';
 import type { Draft } from '@/models/draft';
 import { wasEverSubmitted } from '@/services/drafts/ownMemoryList';
 
@@ -29,7 +30,7 @@ interface OwnMemoryListProps {
 }
 
 export function OwnMemoryList({ memories, header, onRefresh }: OwnMemoryListProps) {
-  const [isRefreshing, setIsRefreshing] = useState(false);
+  const pullToRefresh = usePullToRefresh(onRefresh);
   return (
     <FlashList
       data={memories}
@@ -43,11 +44,7 @@ export function OwnMemoryList({ memories, header, onRefresh }: OwnMemoryListProp
       ListHeaderComponentStyle={styles.header}
       // Otherwise a new first row would be inserted above the visible area.
       maintainVisibleContentPosition={{ disabled: true }}
-      refreshing={isRefreshing}
-      onRefresh={() => {
-        setIsRefreshing(true);
-        void onRefresh().finally(() => setIsRefreshing(false));
-      }}
+      {...pullToRefresh}
       contentContainerStyle={styles.content}
     />
   );

@@ -15,7 +15,7 @@ import { usePalette } from '@/hooks/usePalette';
 import type { DraftSpot } from '@/models/draft';
 import type { MapMarker } from '@/models/map';
 import { selectIsLocationOff } from '@/stores/locationStore';
-import { formatCoordinates } from '@/utils/formatCoordinates';
+import { formatCoordinates } from '@/utils/format';
 
 interface SpotPickerProps {
   draftId: string;
@@ -53,7 +53,7 @@ export const SpotPicker = memo(function SpotPicker({ draftId, spot }: SpotPicker
     id: 'spot',
     coordinates: spot,
     anchor: 'bottom',
-    element: <MemoryPin icon="move" isSelected />,
+    element: <MemoryPin icon="move" size="large" />,
     accessibilityLabel: 'Pin of this memory',
     onDragEnd: movePin,
   };

@@ -1,20 +1,18 @@
-import { isLowAccuracy } from '@thenabouts/domain';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText, BlurPanel, NoticePill, PillButton } from '@/components/common';
-import { LOW_ACCURACY_MESSAGE } from '@/constants/messages';
 import { spacing } from '@/constants/theme';
 import { useLocationState } from '@/hooks/useAppStores';
 import { useIsOffline } from '@/hooks/useNearbyQuery';
-import { selectIsLocationOff } from '@/stores/locationStore';
+import { selectHasLowAccuracy, selectIsLocationOff } from '@/stores/locationStore';
+
+import { LowAccuracyNotice } from './LowAccuracyNotice';
 
 /** What currently limits the map: no location, no connection, or a poor fix. */
 export function MapNotices() {
   const isOffline = useIsOffline();
   const isLocationOff = useLocationState(selectIsLocationOff);
-  const hasLowAccuracy = useLocationState(
-    ({ fix }) => fix !== null && isLowAccuracy(fix.accuracyM),
-  );
+  const hasLowAccuracy = useLocationState(selectHasLowAccuracy);
   const enableLocation = useLocationState((state) => state.enableLocation);
 
   return (
@@ -35,7 +33,7 @@ export function MapNotices() {
       {(isOffline || hasLowAccuracy) && (
         <View style={styles.pills}>
           {isOffline && <NoticePill message="Offline" icon="cloud-offline" />}
-          {hasLowAccuracy && <NoticePill message={LOW_ACCURACY_MESSAGE} icon="locate" />}
+          <LowAccuracyNotice />
         </View>
       )}
     </>

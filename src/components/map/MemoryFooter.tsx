@@ -82,14 +82,16 @@ export function MemoryFooter({
                 </AppText>
               )}
               <MediaKindIcons kinds={memory.mediaKinds} />
-              <AppText
-                variant="detail"
-                color="textSecondary"
-                numberOfLines={1}
-                style={styles.origin}
-              >
-                {joinDetails(memory.eraYear, memory.placeLabel)}
-              </AppText>
+              {!isRouteShown && (
+                <AppText
+                  variant="detail"
+                  color="textSecondary"
+                  numberOfLines={1}
+                  style={styles.origin}
+                >
+                  {joinDetails(memory.eraYear, memory.placeLabel)}
+                </AppText>
+              )}
             </View>
           </View>
           <RoundButton icon="close" label="Close" onPress={closeFooter} />

@@ -29,6 +29,8 @@ export function MemoryMap({
   const { services, mapStore } = useRuntime();
   const { colors, colorScheme } = usePalette();
   const fix = useLocationState((state) => state.fix);
+  // Full-size pins would cover the route.
+  const otherPinSize = walkingRoute ? 'small' : 'regular';
 
   const markers = useMemo(() => {
     const buildMarker = (group: PinGroup): MapMarker => {
@@ -39,7 +41,11 @@ export function MemoryMap({
         coordinates: memory,
         anchor: 'bottom',
         element: (
-          <MemoryPin icon={icon} count={group.length} isSelected={group === selectedGroup} />
+          <MemoryPin
+            icon={icon}
+            count={group.length}
+            size={group === selectedGroup ? 'large' : otherPinSize}
+          />
         ),
         accessibilityLabel: others.length
           ? `${memory.title} and ${others.length} more`
@@ -55,7 +61,7 @@ export function MemoryMap({
     return [...pinGroups]
       .sort((left, right) => getDrawOrder(left) - getDrawOrder(right))
       .map(buildMarker);
-  }, [pinGroups, selectedGroup, mapStore, services]);
+  }, [pinGroups, selectedGroup, otherPinSize, mapStore, services]);
 
   return (
     <services.MapView

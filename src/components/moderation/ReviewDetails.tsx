@@ -2,7 +2,7 @@ import type { Memory, MemoryStatus } from '@thenabouts/domain';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
 
-import { AppText, ScreenContent, StatusBadge } from '@/components/common';
+import { GroupTitle, ScreenContent, StatusBadge } from '@/components/common';
 import { ContentPanel } from '@/components/content/ContentPanel';
 import { HistoryCard } from '@/components/content/HistoryCard';
 import { spacing } from '@/constants/theme';
@@ -54,14 +54,9 @@ export function ReviewDetails({ latest, listedStatus }: ReviewDetailsProps) {
         )}
         <View style={styles.preview}>
           <View style={styles.summary}>
-            <AppText
-              variant="detailStrong"
-              color="textSecondary"
-              role="heading"
-              style={styles.summaryText}
-            >
-              What visitors see{itemCount > 1 && `, on ${itemCount} pages`}
-            </AppText>
+            <View style={styles.summaryText}>
+              <GroupTitle>What visitors see{itemCount > 1 && `, on ${itemCount} pages`}</GroupTitle>
+            </View>
             <StatusBadge status={memory.status} />
           </View>
           <View style={{ height: panelHeight }}>

@@ -7,7 +7,7 @@ import { MemoryPin } from '@/components/map/MemoryPin';
 import { spacing } from '@/constants/theme';
 import { useRuntime } from '@/contexts/RuntimeContext';
 import { usePalette } from '@/hooks/usePalette';
-import { formatCoordinates } from '@/utils/formatCoordinates';
+import { formatCoordinates } from '@/utils/format';
 
 /** From the region, which shows the town, to single buildings. */
 const ZOOM = { min: 8, initial: 16, max: 18, step: 2 };

@@ -2,6 +2,7 @@ import { skipToken, useQueries } from '@tanstack/react-query';
 
 import { useRuntime } from '@/contexts/RuntimeContext';
 import type { Draft, DraftItem } from '@/models/draft';
+import { queryKeys } from '@/services/api/queryKeys';
 import { findServerItem } from '@/services/drafts/draftContent';
 
 export interface DraftMediaItem extends DraftItem {
@@ -14,7 +15,7 @@ export function useDraftMedia(draft: Draft): DraftMediaItem[] {
   const { draftFiles } = useRuntime().services;
   const fileUris = useQueries({
     queries: draft.items.map(({ id, file }) => ({
-      queryKey: ['draftFileUri', id],
+      queryKey: queryKeys.forDraftFile(id),
       queryFn: file ? () => draftFiles.getFileUri(file.name) : skipToken,
       staleTime: Infinity,
     })),

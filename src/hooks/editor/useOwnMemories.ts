@@ -8,6 +8,7 @@ import { listOwnMemories } from '@/services/drafts/ownMemoryList';
 
 import { useSessionState } from '../useAppStores';
 import { POLL_INTERVAL_MS } from '../useNearbyQuery';
+import { useSessionGuard } from '../useSessionGuard';
 import { useDraftService, useDraftState } from './useDraftState';
 
 /** The profile's memories with the phone's drafts merged in, reloaded while the screen has focus. */
@@ -21,7 +22,7 @@ export function useOwnMemories() {
   const { error, refetch } = useQuery({
     queryKey: queryKeys.ownMemories,
     queryFn: ({ signal }) => draftService.loadServerMemories(signal),
-    enabled: isFocused && profileId !== undefined,
+    enabled: useSessionGuard(isFocused && profileId !== undefined),
     refetchInterval: POLL_INTERVAL_MS,
   });
 

@@ -3,6 +3,7 @@ import { useInfiniteQuery, type InfiniteData, type QueryKey } from '@tanstack/re
 import { useRuntime } from '@/contexts/RuntimeContext';
 import { useSessionState } from '@/hooks/useAppStores';
 import { POLL_INTERVAL_MS } from '@/hooks/useNearbyQuery';
+import { useSessionGuard } from '@/hooks/useSessionGuard';
 import { queryKeys } from '@/services/api/queryKeys';
 import type { Page } from '@/services/api/transport';
 
@@ -21,13 +22,14 @@ function useQueue<Item>(
   loadPage: (pageQuery: string) => Promise<Page<Item>>,
   { isPolling = false }: QueueOptions = {},
 ) {
+  const isModerator = useSessionState((state) => state.profile?.isModerator === true);
   return useInfiniteQuery({
     queryKey,
     queryFn: ({ pageParam }) => loadPage(pageParam),
     initialPageParam: '',
     getNextPageParam: ({ nextPageQuery }) => nextPageQuery,
     select: mergePages<Item>,
-    enabled: useSessionState((state) => state.profile?.isModerator === true),
+    enabled: useSessionGuard(isModerator),
     refetchInterval: isPolling && POLL_INTERVAL_MS,
   });
 }

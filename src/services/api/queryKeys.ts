@@ -10,6 +10,7 @@ export const queryKeys = {
   reportedMemories: ['moderation', 'reported'],
   forMemory: (id: string) => ['memory', id],
   forHistory: (id: string) => ['memory', id, 'history'],
+  forDraftFile: (itemId: string) => ['draftFile', itemId],
   forPlaceSearch: (query: string) => ['placeSearch', query],
   forWalkingRoute: (from: Coordinates | null, to: Coordinates | null) => [
     'walkingRoute',

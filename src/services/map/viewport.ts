@@ -6,11 +6,13 @@ import {
   type Coordinates,
 } from '@thenabouts/domain';
 
-import type { MapViewport } from '@/models/map';
+import type { MapInsets, MapViewport } from '@/models/map';
 
 const MIN_AREA_RADIUS_M = 150;
 const PREFERRED_AREA_RADIUS_M = 250;
 const SELECTION_MARGIN_M = 90;
+const MAX_BOTTOM_INSET_FRACTION = 0.6;
+const MIN_FRAME_HEIGHT = 140;
 
 export const WORLD_VIEWPORT: MapViewport = { center: { lat: 30, lng: 0 }, zoom: 1 };
 
@@ -46,4 +48,11 @@ export function frameArea(center: Coordinates, memories: Coordinates[]): MapView
 export function frameSelection(memory: Coordinates, otherPoints: Coordinates[]): MapViewport {
   const marginM = otherPoints.length > 0 ? SELECTION_MARGIN_M : PREFERRED_AREA_RADIUS_M;
   return computeBounds(memory, [...buildCircle(memory, marginM, 4), ...otherPoints]);
+}
+
+/** Reduces the insets where they would leave the map no room to fit a viewport between them. */
+export function limitInsets(insets: MapInsets, mapHeight: number): MapInsets {
+  const bottom = Math.round(Math.min(insets.bottom, mapHeight * MAX_BOTTOM_INSET_FRACTION));
+  const maxTop = Math.max(0, mapHeight - bottom - MIN_FRAME_HEIGHT);
+  return { top: Math.min(insets.top, maxTop), bottom };
 }

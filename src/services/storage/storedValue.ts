@@ -3,7 +3,7 @@ import { z } from 'zod';
 import type { KeyValueStorage } from '@/models/storage';
 
 /** Written with every value. A change to any stored shape raises it and adds a migration. */
-export const STORAGE_FORMAT_VERSION = 1;
+const STORAGE_FORMAT_VERSION = 1;
 
 export interface StoredValue<Value> {
   /** Null if the key is absent or its content does not match the schema; the content is kept. */
