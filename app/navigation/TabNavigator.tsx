@@ -10,12 +10,12 @@ import { textVariants } from '@/constants/theme';
 import { useInterruptedPickRecovery } from '@/hooks/editor/useInterruptedPickRecovery';
 import { useSessionState } from '@/hooks/useAppStores';
 import { usePalette } from '@/hooks/usePalette';
-import { useReviewCount } from '@/hooks/useReviewCount';
+import { useReviewCount } from '@/hooks/moderation/useReviewCount';
 import { useSessionEffects } from '@/hooks/useSessionEffects';
 import type { TabParamList } from '@/models/navigation';
 
 import { AccountScreen } from '../screens/AccountScreen';
-import { MapScreen } from '../screens/MapScreen';
+import { NearbyMapScreen } from '../screens/NearbyMapScreen';
 import { MyMemoriesScreen } from '../screens/MyMemoriesScreen';
 import { ReviewQueueScreen } from '../screens/ReviewQueueScreen';
 
@@ -72,7 +72,7 @@ export function TabNavigator() {
         tabBarBadgeStyle: [styles.badge, { color: colors.onAccent }],
       })}
     >
-      <Tabs.Screen name="Map" component={MapScreen} options={describeTab('Map', 'map')} />
+      <Tabs.Screen name="Map" component={NearbyMapScreen} options={describeTab('Map', 'map')} />
       <Tabs.Screen
         name="MyMemories"
         component={MyMemoriesScreen}

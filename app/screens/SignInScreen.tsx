@@ -12,7 +12,7 @@ import {
   ScreenHeader,
   StateView,
 } from '@/components/common';
-import { spacing } from '@/constants/theme';
+import { space } from '@/constants/theme';
 import { useSignIn } from '@/hooks/account/useSignIn';
 import { useSessionState } from '@/hooks/useAppStores';
 import type { RootScreenProps } from '@/models/navigation';
@@ -93,4 +93,4 @@ export function SignInScreen({ navigation, route }: RootScreenProps<'SignIn'>) {
   );
 }
 
-const styles = StyleSheet.create({ content: { paddingTop: 0, gap: spacing.sm } });
+const styles = StyleSheet.create({ content: { paddingTop: 0, gap: space.sm } });

@@ -3,7 +3,7 @@ import { registerDevMenuItems } from 'expo-dev-client';
 import { useEffect } from 'react';
 
 import { useRuntime } from '@/contexts/RuntimeContext';
-import { useToast } from '@/hooks/useToast';
+import { useFlashToast } from '@/hooks/useFlashToast';
 import { toApiError } from '@/services/api/apiError';
 
 import { createTestSession, listInboxMessages } from '../devApi';
@@ -12,7 +12,7 @@ import { TEST_LOGIN_LABELS, TEST_LOGIN_ROLES, type TestLoginRole } from '../test
 /** Adds the test logins and the inbox's sign-in link to the development build's own menu. */
 export function DevMenuItems({ apiUrl }: { apiUrl: string }) {
   const { sessionStore, services } = useRuntime();
-  const showToast = useToast();
+  const showToast = useFlashToast();
 
   useEffect(() => {
     async function signIn(role: TestLoginRole) {

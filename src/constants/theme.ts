@@ -1,6 +1,6 @@
 import type { ColorScheme } from '@/models/map';
 
-export const spacing = { xs: 4, sm: 8, md: 16, lg: 24, xl: 32, xxl: 48 } as const;
+export const space = { xs: 4, sm: 8, md: 16, lg: 24, xl: 32, xxl: 48 } as const;
 
 export const radii = { field: 12, card: 16, panel: 22, sheet: 28, pill: 999 } as const;
 
@@ -30,7 +30,7 @@ export const shadows = {
   panel: { boxShadow: '0 4px 24px rgba(0,0,0,0.2)' },
 } as const;
 
-const lightColors = {
+const LIGHT_SCHEME_COLORS = {
   background: '#F4F1EB',
   surface: '#FFFFFF',
   /** Fill of a blurred panel. It keeps text legible without the blur, which Android lacks. */
@@ -67,13 +67,13 @@ const lightColors = {
   neutralFill: '#EAE6DF',
 };
 
-export type ThemeColors = typeof lightColors;
-export type ColorName = keyof ThemeColors;
+export type PaletteColors = typeof LIGHT_SCHEME_COLORS;
+export type ColorName = keyof PaletteColors;
 
 /** One hue per meaning. Each tone has a text colour of its name and a `…Fill` behind it. */
 export type Tone = 'info' | 'success' | 'warning' | 'danger' | 'neutral';
 
-const darkColors: ThemeColors = {
+const DARK_SCHEME_COLORS: PaletteColors = {
   background: '#121214',
   surface: '#222226',
   panel: 'rgba(26,26,30,0.9)',
@@ -105,19 +105,19 @@ const darkColors: ThemeColors = {
   neutralFill: '#36363B',
 };
 
-export interface Theme {
+export interface Palette {
   colorScheme: ColorScheme;
-  colors: ThemeColors;
+  colors: PaletteColors;
 }
 
 export const themes = {
-  light: { colorScheme: 'light', colors: lightColors },
-  dark: { colorScheme: 'dark', colors: darkColors },
+  light: { colorScheme: 'light', colors: LIGHT_SCHEME_COLORS },
+  dark: { colorScheme: 'dark', colors: DARK_SCHEME_COLORS },
   /** The heads-up display: dark in both schemes, and legible over a white camera image. */
   hud: {
     colorScheme: 'dark',
     colors: {
-      ...darkColors,
+      ...DARK_SCHEME_COLORS,
       background: '#0B0B0D',
       panel: 'rgba(14,14,17,0.8)',
       panelBorder: 'rgba(255,255,255,0.16)',
@@ -125,4 +125,4 @@ export const themes = {
       textSecondary: '#D9D6D0',
     },
   },
-} as const satisfies Record<string, Theme>;
+} as const satisfies Record<string, Palette>;

@@ -1,19 +1,19 @@
 import { use } from 'react';
 import { StyleSheet } from 'react-native';
 
-import type { Theme } from '@/constants/theme';
+import type { Palette } from '@/constants/theme';
 import { PaletteContext } from '@/contexts/AppearanceContext';
 
-export function usePalette(): Theme {
+export function usePalette(): Palette {
   return use(PaletteContext);
 }
 
 /** Returns a hook that gives the style sheet for the current theme, built once for each theme. */
 export function defineStyles<Styles extends StyleSheet.NamedStyles<Styles>>(
-  buildStyles: (theme: Theme) => Styles,
+  buildStyles: (theme: Palette) => Styles,
 ): () => Styles {
-  const sheetsByTheme = new Map<Theme, Styles>();
-  function getSheet(theme: Theme): Styles {
+  const sheetsByTheme = new Map<Palette, Styles>();
+  function getSheet(theme: Palette): Styles {
     const sheet = sheetsByTheme.get(theme) ?? StyleSheet.create(buildStyles(theme));
     sheetsByTheme.set(theme, sheet);
     return sheet;

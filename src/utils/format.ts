@@ -1,7 +1,7 @@
 import { CAMERA_RANGE_M, formatInteger, WALK_RANGE_M, type Coordinates } from '@thenabouts/domain';
 
 /** "60 m", "1,000 m", "3.0 km". A distance within camera range is never rounded up to its limit. */
-export function formatDistance(distanceM: number): string {
+export function formatMetricDistance(distanceM: number): string {
   if (distanceM < CAMERA_RANGE_M) return `${Math.min(Math.round(distanceM), CAMERA_RANGE_M - 1)} m`;
   if (distanceM <= WALK_RANGE_M) return `${formatInteger(Math.round(distanceM))} m`;
   const distanceKm = distanceM / 1000;
@@ -25,8 +25,8 @@ export function joinDetails(...parts: (string | number | null | undefined | fals
   return parts.filter(Boolean).join(' · ');
 }
 
-export function formatCount(count: number, noun: string): string {
-  return `${formatInteger(count)} ${noun}${count === 1 ? '' : 's'}`;
+export function formatCount(count: number, singular: string, plural = `${singular}s`): string {
+  return `${formatInteger(count)} ${count === 1 ? singular : plural}`;
 }
 
 /** "48.40985, 15.61521", which is precise to about a metre. */

@@ -6,7 +6,7 @@ import { buildSignInDeepLink } from '@thenabouts/domain';
 import { AccessibilityInfo, BackHandler, Keyboard, Linking, Platform } from 'react-native';
 import { configureReanimatedLogger } from 'react-native-reanimated';
 
-import { SHEET_SNAP_FRACTIONS, spacing } from '@/constants/theme';
+import { SHEET_SNAP_FRACTIONS, space } from '@/constants/theme';
 import { createNetworkError } from '@/services/api/apiError';
 
 import { advanceTime } from './support/helpers';
@@ -99,7 +99,7 @@ test('an emptied search field stays above the keyboard until the sheet is lowere
 test('the map attribution stays above a sheet that rises for a message', async () => {
   await launchApp({ replies: { 'GET /memories/nearby': [] } });
   expect(screen.getByTestId('map-attribution')).toHaveStyle({
-    bottom: Math.round(600 * SHEET_SNAP_FRACTIONS[1]) + spacing.sm,
+    bottom: Math.round(600 * SHEET_SNAP_FRACTIONS[1]) + space.sm,
   });
 });
 

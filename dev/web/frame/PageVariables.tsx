@@ -1,6 +1,6 @@
 import { useStore } from 'zustand';
 
-import type { Theme } from '@/constants/theme';
+import type { Palette } from '@/constants/theme';
 
 import { settingsStore } from '../simulator/settingsStore';
 import type { PhoneLayout } from './phoneLayout';
@@ -8,7 +8,7 @@ import type { PhoneLayout } from './phoneLayout';
 const FRAMED_SCREEN_RADIUS = 46;
 
 /** Publishes the theme and the layout as CSS variables on the root, where modals see them too. */
-export function PageVariables({ theme, layout }: { theme: Theme; layout: PhoneLayout }) {
+export function PageVariables({ theme, layout }: { theme: Palette; layout: PhoneLayout }) {
   const fontScale = useStore(settingsStore, (settings) => settings.fontScale);
   const { screen, insets, panel, isFramed } = layout;
   const lengths = {

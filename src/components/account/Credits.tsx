@@ -1,7 +1,7 @@
 import { GroupedList, Icon, ListRow } from '@/components/common';
 import { STREET_DATA_CREDIT } from '@/constants/messages';
 import { useRuntime } from '@/contexts/RuntimeContext';
-import { useToast } from '@/hooks/useToast';
+import { useFlashToast } from '@/hooks/useFlashToast';
 
 const CREDITS = [
   {
@@ -19,7 +19,7 @@ const CREDITS = [
 
 export function Credits() {
   const { links } = useRuntime().services;
-  const showToast = useToast();
+  const showToast = useFlashToast();
   return (
     <GroupedList title="Credits">
       {CREDITS.map(({ url, ...text }) => (

@@ -3,11 +3,11 @@ import { useState } from 'react';
 
 import { GroupedList, PillButton, TextField } from '@/components/common';
 import { useDisplayNameMutation } from '@/hooks/useDisplayNameMutation';
-import { useToast } from '@/hooks/useToast';
+import { useFlashToast } from '@/hooks/useFlashToast';
 import { getErrorMessage } from '@/services/api/apiError';
 
 export function DisplayNameForm({ profile }: { profile: Profile }) {
-  const showToast = useToast();
+  const showToast = useFlashToast();
   const mutation = useDisplayNameMutation();
   const [editedName, setEditedName] = useState<string | null>(null);
   const name = editedName ?? profile.displayName;

@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Svg, { Circle, Defs, LinearGradient, RadialGradient, Rect, Stop } from 'react-native-svg';
 
-import { spacing } from '@/constants/theme';
+import { space } from '@/constants/theme';
 import { useRuntime } from '@/contexts/RuntimeContext';
 import { usePalette } from '@/hooks/usePalette';
 
@@ -50,7 +50,7 @@ export function CameraBackdrop({ isCameraRunning, onCameraError }: CameraBackdro
     <View style={StyleSheet.absoluteFill}>
       <Preview onError={onCameraError} />
       <View style={styles.scrim}>
-        <Svg width="100%" height={insets.top + spacing.xxl}>
+        <Svg width="100%" height={insets.top + space.xxl}>
           <Defs>
             <LinearGradient id="statusBarScrim" x1={0} y1={0} x2={0} y2={1}>
               <Stop offset={0} stopColor={colors.background} stopOpacity={0.65} />

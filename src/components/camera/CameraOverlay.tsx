@@ -5,7 +5,7 @@ import { useStore } from 'zustand';
 
 import { NoticePill, RoundButton } from '@/components/common';
 import { LowAccuracyNotice } from '@/components/map/LowAccuracyNotice';
-import { sizes, spacing } from '@/constants/theme';
+import { sizes, space } from '@/constants/theme';
 import { useHeadingTracker } from '@/contexts/HeadingContext';
 import { useAiming } from '@/hooks/camera/useAiming';
 import { useAimValues } from '@/hooks/camera/useAimValues';
@@ -164,9 +164,9 @@ const styles = StyleSheet.create({
     position: 'absolute',
     flexDirection: 'row',
     flexWrap: 'wrap',
-    gap: spacing.sm,
+    gap: space.sm,
     pointerEvents: 'none',
   },
-  footer: { position: 'absolute', gap: spacing.sm, pointerEvents: 'box-none' },
+  footer: { position: 'absolute', gap: space.sm, pointerEvents: 'box-none' },
   radar: { position: 'absolute', pointerEvents: 'none' },
 });

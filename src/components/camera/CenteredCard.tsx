@@ -2,7 +2,7 @@ import type { PropsWithChildren } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 
 import { BlurPanel } from '@/components/common';
-import { radii, spacing } from '@/constants/theme';
+import { radii, space } from '@/constants/theme';
 import { useOverlayInsets } from '@/hooks/camera/useOverlayInsets';
 
 /** A card in the middle of the screen, below the top controls. It scrolls if it does not fit. */
@@ -11,7 +11,7 @@ export function CenteredCard({ children }: PropsWithChildren) {
   return (
     <ScrollView
       style={[StyleSheet.absoluteFill, { top: contentTop }]}
-      contentContainerStyle={[styles.content, { paddingBottom: bottom + spacing.xl }]}
+      contentContainerStyle={[styles.content, { paddingBottom: bottom + space.xl }]}
       alwaysBounceVertical={false}
     >
       <BlurPanel style={styles.card}>{children}</BlurPanel>
@@ -20,6 +20,6 @@ export function CenteredCard({ children }: PropsWithChildren) {
 }
 
 const styles = StyleSheet.create({
-  content: { flexGrow: 1, justifyContent: 'center', paddingHorizontal: spacing.lg },
-  card: { borderRadius: radii.sheet, paddingVertical: spacing.sm },
+  content: { flexGrow: 1, justifyContent: 'center', paddingHorizontal: space.lg },
+  card: { borderRadius: radii.sheet, paddingVertical: space.sm },
 });

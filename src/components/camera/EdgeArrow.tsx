@@ -1,7 +1,7 @@
 import Animated, { useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
 
 import { Icon } from '@/components/common';
-import { radii, shadows, spacing } from '@/constants/theme';
+import { radii, shadows, space } from '@/constants/theme';
 import { defineStyles } from '@/hooks/usePalette';
 import type { CameraPose } from '@/models/pose';
 import { computeEdgeArrow, type Viewport } from '@/services/capture/projection';
@@ -21,7 +21,7 @@ export function EdgeArrow({ bearingDeg, pose, viewport }: EdgeArrowProps) {
   const styles = useStyles();
   const left = (viewport.width - ARROW_SIZE) / 2;
   const top = (viewport.height - ARROW_SIZE) / 2;
-  const maxX = left - spacing.sm;
+  const maxX = left - space.sm;
   const maxY = Math.max(ARROW_SIZE, viewport.height / 2 - VERTICAL_MARGIN);
 
   const animatedStyle = useAnimatedStyle(() => {

@@ -2,7 +2,7 @@ import { View } from 'react-native';
 import type { SharedValue } from 'react-native-reanimated';
 
 import { AppText, Icon, Touchable } from '@/components/common';
-import { radii, spacing } from '@/constants/theme';
+import { radii, space } from '@/constants/theme';
 import { useAnimatedBearing } from '@/hooks/camera/useAnimatedBearing';
 import { defineStyles } from '@/hooks/usePalette';
 import type { CameraPose } from '@/models/pose';
@@ -18,7 +18,7 @@ export const GROUP_MARKER_WIDTH = 164;
 /** Fits a label at the largest font scale of the overlay. */
 export const MARKER_ROW_HEIGHT = 60;
 /** The lowest row clears the target's ring. */
-export const FIRST_ROW_OFFSET = DWELL_RING_SIZE / 2 + spacing.sm;
+export const FIRST_ROW_OFFSET = DWELL_RING_SIZE / 2 + space.sm;
 
 interface GroupMarkerProps {
   group: MarkerGroup;
@@ -94,13 +94,13 @@ const useStyles = defineStyles(({ colors }) => ({
     borderColor: colors.markerOutline,
     backgroundColor: colors.accent,
   },
-  detailRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+  detailRow: { flexDirection: 'row', alignItems: 'center', gap: space.xs },
   text: { flexShrink: 1 },
   countBadge: {
     position: 'absolute',
     top: -10,
     right: -2,
-    paddingHorizontal: spacing.xs + 2,
+    paddingHorizontal: space.xs + 2,
     borderRadius: radii.pill,
     backgroundColor: colors.accent,
   },

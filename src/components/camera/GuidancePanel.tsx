@@ -3,13 +3,13 @@ import { StyleSheet, View } from 'react-native';
 import type { SharedValue } from 'react-native-reanimated';
 
 import { AppText, BlurPanel, Icon, PillButton, type IconName } from '@/components/common';
-import { radii, spacing } from '@/constants/theme';
+import { radii, space } from '@/constants/theme';
 import { useAnnouncement } from '@/hooks/camera/useAnnouncement';
 import { useIsShortScreen } from '@/hooks/useIsShortScreen';
 import { defineStyles } from '@/hooks/usePalette';
 import type { CompassStatus } from '@/models/pose';
 import type { AimInstruction, Sighting } from '@/models/sighting';
-import { formatDistance, joinDetails } from '@/utils/format';
+import { formatMetricDistance, joinDetails } from '@/utils/format';
 
 import { GuidanceRow, type GuidanceRowProps } from './GuidanceRow';
 import { InstructionRows } from './InstructionRows';
@@ -44,7 +44,7 @@ export function GuidancePanel({
   onShowMemory,
 }: GuidancePanelProps) {
   const styles = useStyles();
-  const distance = formatDistance(target.distanceM);
+  const distance = formatMetricDistance(target.distanceM);
   const hint = isInRange ? COMPASS_HINTS[compassStatus] : undefined;
   const isShortScreen = useIsShortScreen();
   const targetDescription = joinDetails(distance, target.memory.title);
@@ -101,13 +101,13 @@ export function GuidancePanel({
 }
 
 const useStyles = defineStyles(({ colors }) => ({
-  panel: { padding: spacing.md, gap: spacing.sm + spacing.xs, borderRadius: radii.sheet },
-  compactPanel: { paddingVertical: spacing.sm + spacing.xs, gap: spacing.xs + 2 },
+  panel: { padding: space.md, gap: space.sm + space.xs, borderRadius: radii.sheet },
+  compactPanel: { paddingVertical: space.sm + space.xs, gap: space.xs + 2 },
   hint: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: spacing.sm + spacing.xs,
-    paddingTop: spacing.sm + spacing.xs,
+    gap: space.sm + space.xs,
+    paddingTop: space.sm + space.xs,
     borderTopWidth: StyleSheet.hairlineWidth,
     borderColor: colors.separator,
   },

@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 
 import { AppText, Icon, type IconName } from '@/components/common';
-import { radii, spacing } from '@/constants/theme';
+import { radii, space } from '@/constants/theme';
 import { useIsShortScreen } from '@/hooks/useIsShortScreen';
 import { defineStyles } from '@/hooks/usePalette';
 
@@ -33,10 +33,10 @@ export function GuidanceRow({ icon, title, detail, detailLineCount }: GuidanceRo
 }
 
 const useStyles = defineStyles(({ colors }) => ({
-  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm + spacing.xs },
+  row: { flexDirection: 'row', alignItems: 'center', gap: space.sm + space.xs },
   iconCircle: {
-    width: spacing.xxl,
-    height: spacing.xxl,
+    width: space.xxl,
+    height: space.xxl,
     alignItems: 'center',
     justifyContent: 'center',
     backgroundColor: colors.control,

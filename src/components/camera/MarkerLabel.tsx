@@ -1,6 +1,6 @@
 import { StyleSheet, View, type ViewProps } from 'react-native';
 
-import { radii, sizes, spacing } from '@/constants/theme';
+import { radii, sizes, space } from '@/constants/theme';
 import { defineStyles } from '@/hooks/usePalette';
 
 /** The card behind a marker's text. It is opaque: a blur is too costly for dozens of moving views. */
@@ -13,8 +13,8 @@ const useStyles = defineStyles(({ colors }) => ({
     maxWidth: '100%',
     minHeight: sizes.touchTarget,
     justifyContent: 'center',
-    paddingHorizontal: spacing.sm + spacing.xs,
-    paddingVertical: spacing.xs,
+    paddingHorizontal: space.sm + space.xs,
+    paddingVertical: space.xs,
     borderRadius: radii.card,
     borderCurve: 'continuous',
     borderWidth: StyleSheet.hairlineWidth,

@@ -2,7 +2,7 @@ import { toDegrees, type NearbyMemory } from '@thenabouts/domain';
 import { memo } from 'react';
 import type { SharedValue } from 'react-native-reanimated';
 
-import { spacing } from '@/constants/theme';
+import { space } from '@/constants/theme';
 import type { CameraPose } from '@/models/pose';
 import type { Sighting } from '@/models/sighting';
 import { layOutMarkers } from '@/services/capture/markerLayout';
@@ -36,7 +36,7 @@ export const OtherMarkers = memo(function OtherMarkers({
 }: OtherMarkersProps) {
   const freeHeight = viewport.height / 2 - topInset - FIRST_ROW_OFFSET;
   const rowCount = Math.max(1, Math.min(MAX_ROW_COUNT, Math.floor(freeHeight / MARKER_ROW_HEIGHT)));
-  const minSeparationDeg = toDegrees((GROUP_MARKER_WIDTH + spacing.xs) / viewport.focalLength);
+  const minSeparationDeg = toDegrees((GROUP_MARKER_WIDTH + space.xs) / viewport.focalLength);
 
   // Higher rows come first, so that their stems pass behind the labels below.
   return layOutMarkers(sightings, rowCount, minSeparationDeg)

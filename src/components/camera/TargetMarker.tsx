@@ -1,7 +1,7 @@
 import Animated, { clamp, useAnimatedStyle } from 'react-native-reanimated';
 
 import { AppText, Touchable } from '@/components/common';
-import { spacing } from '@/constants/theme';
+import { space } from '@/constants/theme';
 import type { AimValues } from '@/hooks/camera/useAimValues';
 import { useAnimatedBearing } from '@/hooks/camera/useAnimatedBearing';
 import { useIsShortScreen } from '@/hooks/useIsShortScreen';
@@ -17,7 +17,7 @@ import { SpotAnchor } from './SpotAnchor';
 
 const LABEL_WIDTH = 232;
 const ANCHOR_HEIGHT = 300;
-const MAX_LABEL_SHIFT = LABEL_WIDTH / 2 - spacing.lg;
+const MAX_LABEL_SHIFT = LABEL_WIDTH / 2 - space.lg;
 
 interface TargetMarkerProps {
   sighting: Sighting;
@@ -32,7 +32,7 @@ export function TargetMarker({ sighting, aim, viewport, onPress }: TargetMarkerP
   const styles = useStyles();
   const isShortScreen = useIsShortScreen();
   const bearingDeg = useAnimatedBearing(sighting.bearingDeg);
-  const maxLabelOffset = Math.max(0, (viewport.width - LABEL_WIDTH) / 2 - spacing.sm);
+  const maxLabelOffset = Math.max(0, (viewport.width - LABEL_WIDTH) / 2 - space.sm);
 
   // The dwell starts near the side of the screen, where a centred label would be cut off.
   const labelStyle = useAnimatedStyle(() => {
@@ -90,13 +90,13 @@ export function TargetMarker({ sighting, aim, viewport, onPress }: TargetMarkerP
 const useStyles = defineStyles(({ colors }) => ({
   labelRow: {
     position: 'absolute',
-    top: (ANCHOR_HEIGHT + DWELL_RING_SIZE) / 2 + spacing.sm,
+    top: (ANCHOR_HEIGHT + DWELL_RING_SIZE) / 2 + space.sm,
     width: LABEL_WIDTH,
     alignItems: 'center',
   },
   label: {
-    paddingHorizontal: spacing.md,
-    paddingVertical: spacing.sm,
+    paddingHorizontal: space.md,
+    paddingVertical: space.sm,
     borderWidth: 1.5,
     borderColor: colors.accent,
   },

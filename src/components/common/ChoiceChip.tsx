@@ -1,4 +1,4 @@
-import { radii, sizes, spacing } from '@/constants/theme';
+import { radii, sizes, space } from '@/constants/theme';
 import { defineStyles } from '@/hooks/usePalette';
 
 import { AppText } from './AppText';
@@ -31,8 +31,8 @@ const useStyles = defineStyles(({ colors }) => ({
     minHeight: sizes.touchTarget,
     maxWidth: '100%',
     justifyContent: 'center',
-    paddingHorizontal: spacing.md,
-    paddingVertical: spacing.xs,
+    paddingHorizontal: space.md,
+    paddingVertical: space.xs,
     borderRadius: radii.panel,
     borderWidth: 1.5,
     borderColor: 'transparent',

@@ -1,7 +1,7 @@
 import { Children, Fragment, isValidElement, type PropsWithChildren } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { radii, spacing } from '@/constants/theme';
+import { radii, space } from '@/constants/theme';
 import { defineStyles } from '@/hooks/usePalette';
 
 import { AppText } from './AppText';
@@ -61,15 +61,15 @@ export function GroupedCell({
 }
 
 const useStyles = defineStyles(({ colors }) => ({
-  group: { gap: spacing.sm },
-  inset: { paddingHorizontal: spacing.md },
+  group: { gap: space.sm },
+  inset: { paddingHorizontal: space.md },
   cell: { backgroundColor: colors.surface, overflow: 'hidden' },
   first: { borderTopLeftRadius: radii.card, borderTopRightRadius: radii.card },
   last: { borderBottomLeftRadius: radii.card, borderBottomRightRadius: radii.card },
-  padded: { padding: spacing.md, gap: spacing.md },
+  padded: { padding: space.md, gap: space.md },
   separator: {
     height: StyleSheet.hairlineWidth,
-    marginStart: spacing.md,
+    marginStart: space.md,
     backgroundColor: colors.separator,
   },
 }));

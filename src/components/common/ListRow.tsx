@@ -1,7 +1,7 @@
 import type { PropsWithChildren, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { sizes, spacing, type ColorName } from '@/constants/theme';
+import { sizes, space, type ColorName } from '@/constants/theme';
 
 import { AppText } from './AppText';
 import { Icon } from './Icon';
@@ -60,11 +60,11 @@ export function ListRow({
 const styles = StyleSheet.create({
   row: {
     minHeight: sizes.button,
-    paddingHorizontal: spacing.md,
-    paddingVertical: spacing.sm + spacing.xs,
+    paddingHorizontal: space.md,
+    paddingVertical: space.sm + space.xs,
     flexDirection: 'row',
     alignItems: 'center',
-    gap: spacing.sm + spacing.xs,
+    gap: space.sm + space.xs,
   },
   text: { flex: 1, gap: 2 },
 });

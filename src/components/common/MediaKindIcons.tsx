@@ -1,7 +1,7 @@
 import { MEDIA_KIND_NOUNS, type MediaKind } from '@thenabouts/domain';
 import { StyleSheet, View } from 'react-native';
 
-import { spacing } from '@/constants/theme';
+import { space } from '@/constants/theme';
 
 import { Icon, type IconName } from './Icon';
 
@@ -28,5 +28,5 @@ export function MediaKindIcons({ kinds }: { kinds: readonly MediaKind[] }) {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs + 2 },
+  row: { flexDirection: 'row', alignItems: 'center', gap: space.xs + 2 },
 });

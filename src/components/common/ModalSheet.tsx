@@ -2,7 +2,7 @@ import type { PropsWithChildren, ReactNode } from 'react';
 import { KeyboardAvoidingView, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { radii, spacing } from '@/constants/theme';
+import { radii, space } from '@/constants/theme';
 import { defineStyles } from '@/hooks/usePalette';
 
 import { AppModal } from './AppModal';
@@ -34,12 +34,12 @@ export function ModalSheet({
     <AppModal isVisible={isVisible} label={title} onClose={onClose}>
       <KeyboardAvoidingView
         behavior="padding"
-        style={[styles.backdrop, { paddingTop: insets.top + spacing.md }]}
+        style={[styles.backdrop, { paddingTop: insets.top + space.md }]}
       >
         <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
         <View
           testID={testID}
-          style={[styles.sheet, { paddingBottom: Math.max(insets.bottom, spacing.md) }]}
+          style={[styles.sheet, { paddingBottom: Math.max(insets.bottom, space.md) }]}
         >
           <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
             <View style={styles.header}>
@@ -68,8 +68,8 @@ const useStyles = defineStyles(({ colors }) => ({
     borderTopWidth: StyleSheet.hairlineWidth,
     borderColor: colors.panelBorder,
   },
-  content: { padding: spacing.md, gap: spacing.md },
-  header: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  content: { padding: space.md, gap: space.md },
+  header: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
   title: { flex: 1 },
-  footer: { paddingHorizontal: spacing.md, paddingTop: spacing.sm, gap: spacing.sm },
+  footer: { paddingHorizontal: space.md, paddingTop: space.sm, gap: space.sm },
 }));

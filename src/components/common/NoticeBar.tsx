@@ -1,6 +1,6 @@
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
-import { radii, sizes, spacing, type Tone } from '@/constants/theme';
+import { radii, sizes, space, type Tone } from '@/constants/theme';
 import { usePalette } from '@/hooks/usePalette';
 import { useVoiceOverAlert } from '@/hooks/useVoiceOverAlert';
 
@@ -86,22 +86,22 @@ const styles = StyleSheet.create({
   bar: {
     flexDirection: 'row',
     alignItems: 'flex-start',
-    gap: spacing.sm,
-    paddingHorizontal: spacing.md,
-    paddingVertical: spacing.sm + spacing.xs,
+    gap: space.sm,
+    paddingHorizontal: space.md,
+    paddingVertical: space.sm + space.xs,
     borderRadius: radii.card,
   },
   text: { flex: 1, gap: 2 },
-  action: { alignSelf: 'flex-start', maxWidth: '100%', marginTop: spacing.sm },
+  action: { alignSelf: 'flex-start', maxWidth: '100%', marginTop: space.sm },
   pill: {
     alignSelf: 'center',
     maxWidth: '100%',
-    minHeight: sizes.touchTarget - spacing.sm,
+    minHeight: sizes.touchTarget - space.sm,
     flexDirection: 'row',
     alignItems: 'center',
-    gap: spacing.sm,
-    paddingHorizontal: spacing.md,
-    paddingVertical: spacing.sm,
+    gap: space.sm,
+    paddingHorizontal: space.md,
+    paddingVertical: space.sm,
   },
   pillText: { flexShrink: 1, minWidth: 0 },
 });

@@ -1,6 +1,6 @@
 import { ActivityIndicator, StyleSheet } from 'react-native';
 
-import { radii, sizes, spacing, type ColorName } from '@/constants/theme';
+import { radii, sizes, space, type ColorName } from '@/constants/theme';
 import { usePalette } from '@/hooks/usePalette';
 
 import { AppText } from './AppText';
@@ -68,14 +68,14 @@ export function PillButton({
 const styles = StyleSheet.create({
   button: {
     minHeight: sizes.button,
-    paddingHorizontal: spacing.lg,
-    paddingVertical: spacing.sm,
+    paddingHorizontal: space.lg,
+    paddingVertical: space.sm,
     borderRadius: radii.pill,
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
-    gap: spacing.sm,
+    gap: space.sm,
   },
-  compact: { minHeight: sizes.touchTarget, paddingHorizontal: spacing.md },
+  compact: { minHeight: sizes.touchTarget, paddingHorizontal: space.md },
   label: { flexShrink: 1 },
 });

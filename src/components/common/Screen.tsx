@@ -8,7 +8,7 @@ import {
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { OVERLAY_MAX_FONT_SCALE, sizes, spacing } from '@/constants/theme';
+import { OVERLAY_MAX_FONT_SCALE, sizes, space } from '@/constants/theme';
 import { FontScaleCapContext } from '@/contexts/AppearanceContext';
 import { defineStyles } from '@/hooks/usePalette';
 
@@ -110,7 +110,7 @@ export function ScreenFooter({ children }: PropsWithChildren) {
   const insets = useSafeAreaInsets();
   return (
     <FontScaleCapContext value={OVERLAY_MAX_FONT_SCALE}>
-      <View style={[styles.footer, { paddingBottom: Math.max(insets.bottom, spacing.md) }]}>
+      <View style={[styles.footer, { paddingBottom: Math.max(insets.bottom, space.md) }]}>
         {children}
       </View>
     </FontScaleCapContext>
@@ -119,21 +119,21 @@ export function ScreenFooter({ children }: PropsWithChildren) {
 
 const useStyles = defineStyles(({ colors }) => ({
   screen: { flex: 1, backgroundColor: colors.background },
-  content: { flexGrow: 1, padding: spacing.md, paddingBottom: spacing.xxl, gap: spacing.lg },
+  content: { flexGrow: 1, padding: space.md, paddingBottom: space.xxl, gap: space.lg },
   bar: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: spacing.sm,
-    paddingHorizontal: spacing.md,
-    paddingVertical: spacing.sm,
+    gap: space.sm,
+    paddingHorizontal: space.md,
+    paddingVertical: space.sm,
   },
-  largeTitleBar: { minHeight: sizes.touchTarget + spacing.lg, paddingTop: spacing.md },
+  largeTitleBar: { minHeight: sizes.touchTarget + space.lg, paddingTop: space.md },
   title: { flex: 1 },
   trailing: { minWidth: sizes.touchTarget },
   footer: {
-    paddingHorizontal: spacing.md,
-    paddingTop: spacing.sm + spacing.xs,
-    gap: spacing.sm,
+    paddingHorizontal: space.md,
+    paddingTop: space.sm + space.xs,
+    gap: space.sm,
     backgroundColor: colors.surface,
     borderTopWidth: StyleSheet.hairlineWidth,
     borderTopColor: colors.separator,

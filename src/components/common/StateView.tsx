@@ -1,7 +1,7 @@
 import type { PropsWithChildren } from 'react';
 import { ActivityIndicator, View } from 'react-native';
 
-import { radii, spacing } from '@/constants/theme';
+import { radii, space } from '@/constants/theme';
 import { useIsShortScreen } from '@/hooks/useIsShortScreen';
 import { defineStyles, usePalette } from '@/hooks/usePalette';
 import { getErrorMessage } from '@/services/api/apiError';
@@ -108,21 +108,21 @@ const useStyles = defineStyles(({ colors }) => ({
     flexGrow: 1,
     alignItems: 'center',
     justifyContent: 'center',
-    gap: spacing.sm,
-    padding: spacing.lg,
+    gap: space.sm,
+    padding: space.lg,
   },
-  dense: { padding: spacing.md },
-  compact: { flexGrow: 0, padding: spacing.md },
+  dense: { padding: space.md },
+  compact: { flexGrow: 0, padding: space.md },
   iconCircle: {
     width: 72,
     height: 72,
-    marginBottom: spacing.sm,
+    marginBottom: space.sm,
     borderRadius: radii.pill,
     alignItems: 'center',
     justifyContent: 'center',
     backgroundColor: colors.accentFill,
   },
-  smallIconCircle: { width: spacing.xxl, height: spacing.xxl, marginBottom: 0 },
+  smallIconCircle: { width: space.xxl, height: space.xxl, marginBottom: 0 },
   text: { alignSelf: 'stretch' },
-  action: { marginTop: spacing.sm, maxWidth: '100%' },
+  action: { marginTop: space.sm, maxWidth: '100%' },
 }));

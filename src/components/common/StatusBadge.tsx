@@ -1,7 +1,7 @@
 import type { MemoryStatus } from '@thenabouts/domain';
 import { StyleSheet, View } from 'react-native';
 
-import { radii, spacing, type Tone } from '@/constants/theme';
+import { radii, space, type Tone } from '@/constants/theme';
 import { usePalette } from '@/hooks/usePalette';
 
 import { AppText } from './AppText';
@@ -42,8 +42,8 @@ const styles = StyleSheet.create({
     maxWidth: '100%',
     flexDirection: 'row',
     alignItems: 'center',
-    gap: spacing.xs,
-    paddingHorizontal: spacing.sm,
+    gap: space.xs,
+    paddingHorizontal: space.sm,
     paddingVertical: 3,
     borderRadius: radii.pill,
   },

@@ -2,7 +2,7 @@ import { formatInteger, measureTextLength } from '@thenabouts/domain';
 import { useState, type Ref } from 'react';
 import { TextInput, View, type TextInputProps } from 'react-native';
 
-import { radii, sizes, spacing, textVariants } from '@/constants/theme';
+import { radii, sizes, space, textVariants } from '@/constants/theme';
 import { defineStyles, usePalette } from '@/hooks/usePalette';
 import { useVoiceOverAlert } from '@/hooks/useVoiceOverAlert';
 
@@ -89,12 +89,12 @@ export function TextField({
 }
 
 const useStyles = defineStyles(({ colors }) => ({
-  field: { gap: spacing.xs + 2 },
-  labelRow: { flexDirection: 'row', alignItems: 'baseline', gap: spacing.sm },
+  field: { gap: space.xs + 2 },
+  labelRow: { flexDirection: 'row', alignItems: 'baseline', gap: space.sm },
   label: { flex: 1 },
   input: {
     minHeight: sizes.button,
-    padding: spacing.sm + spacing.xs,
+    padding: space.sm + space.xs,
     borderRadius: radii.field,
     borderWidth: 1.5,
     borderColor: 'transparent',

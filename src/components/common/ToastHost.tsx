@@ -2,8 +2,8 @@ import { StyleSheet, View } from 'react-native';
 import FlashMessage, { type MessageComponentProps } from 'react-native-flash-message';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { sizes, spacing, themes } from '@/constants/theme';
-import type { ToastTone } from '@/hooks/useToast';
+import { sizes, space, themes } from '@/constants/theme';
+import type { ToastTone } from '@/hooks/useFlashToast';
 
 import { HudScope } from './HudScope';
 import { NoticePill } from './NoticeBar';
@@ -13,7 +13,7 @@ const TOAST_DURATION_MS = 3500;
 function Toast({ message }: MessageComponentProps) {
   const insets = useSafeAreaInsets();
   return (
-    <View style={[styles.toast, { paddingTop: insets.top + spacing.sm }]}>
+    <View style={[styles.toast, { paddingTop: insets.top + space.sm }]}>
       <HudScope>
         <NoticePill
           testID="toast"
@@ -26,7 +26,7 @@ function Toast({ message }: MessageComponentProps) {
   );
 }
 
-/** Draws the messages of `useToast`. Touches pass through to the controls under a toast. */
+/** Draws the messages of `useFlashToast`. Touches pass through to the controls under a toast. */
 export function ToastHost() {
   return (
     <View style={styles.host}>
@@ -40,8 +40,8 @@ const styles = StyleSheet.create({
   // Opaque and as large as a title bar, so that the heading under it does not show around its text.
   pill: {
     alignSelf: 'stretch',
-    minHeight: sizes.touchTarget + spacing.md,
+    minHeight: sizes.touchTarget + space.md,
     backgroundColor: themes.hud.colors.neutral,
   },
-  toast: { paddingHorizontal: spacing.sm },
+  toast: { paddingHorizontal: space.sm },
 });

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import { BlurPanel } from '@/components/common';
-import { spacing } from '@/constants/theme';
+import { space } from '@/constants/theme';
 import { useAudioPlayback } from '@/hooks/content/useAudioPlayback';
 import { usePlaybackSession, type PlaybackSession } from '@/hooks/content/usePlaybackSession';
 import type { PanelContent, PanelItem } from '@/models/content';
@@ -39,11 +39,11 @@ export function AudioCard({ content, item, url, session }: AudioCardProps) {
 
 const styles = StyleSheet.create({
   page: { flex: 1, justifyContent: 'center' },
-  card: { flex: 1, maxHeight: 260, padding: spacing.xs },
+  card: { flex: 1, maxHeight: 260, padding: space.xs },
   picture: {
     flex: 1,
-    marginTop: spacing.md,
-    marginBottom: spacing.xs,
-    marginHorizontal: spacing.md,
+    marginTop: space.md,
+    marginBottom: space.xs,
+    marginHorizontal: space.md,
   },
 });

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { HudScope } from '@/components/common';
 import { ReportSheet } from '@/components/moderation/ReportSheet';
-import { radii, spacing, themes } from '@/constants/theme';
+import { radii, space, themes } from '@/constants/theme';
 import type { PanelContent } from '@/models/content';
 
 import { ItemCarousel } from './ItemCarousel';
@@ -67,9 +67,9 @@ export function ContentPanel(props: ContentPanelProps) {
 }
 
 const styles = StyleSheet.create({
-  panel: { flex: 1, gap: spacing.sm },
+  panel: { flex: 1, gap: space.sm },
   backdrop: {
-    padding: spacing.sm,
+    padding: space.sm,
     borderRadius: radii.sheet,
     backgroundColor: themes.hud.colors.surface,
   },

@@ -3,7 +3,7 @@ import { format } from 'date-fns/format';
 import { View } from 'react-native';
 
 import { AppText, Icon, STATUS_BADGES } from '@/components/common';
-import { radii, spacing } from '@/constants/theme';
+import { radii, space } from '@/constants/theme';
 import { defineStyles, usePalette } from '@/hooks/usePalette';
 import { describeHistory, type HistoryAudience } from '@/services/moderation/describeHistory';
 
@@ -55,7 +55,7 @@ export function HistoryTimeline({ entries, createdAt, audience }: HistoryTimelin
 }
 
 const useStyles = defineStyles(({ colors }) => ({
-  event: { flexDirection: 'row', gap: spacing.sm + spacing.xs },
+  event: { flexDirection: 'row', gap: space.sm + space.xs },
   rail: { alignItems: 'center' },
   node: {
     width: NODE_SIZE,
@@ -66,11 +66,11 @@ const useStyles = defineStyles(({ colors }) => ({
   },
   line: { flex: 1, width: 2, marginVertical: 2, backgroundColor: colors.separator },
   text: { flex: 1, gap: 2, paddingTop: 3 },
-  spaced: { paddingBottom: spacing.md },
+  spaced: { paddingBottom: space.md },
   reason: {
-    marginTop: spacing.xs,
-    paddingHorizontal: spacing.sm + spacing.xs,
-    paddingVertical: spacing.sm,
+    marginTop: space.xs,
+    paddingHorizontal: space.sm + space.xs,
+    paddingVertical: space.sm,
     borderRadius: radii.field,
     backgroundColor: colors.control,
   },

@@ -8,7 +8,7 @@ import {
 } from 'react-native-reanimated-carousel';
 import { scheduleOnRN } from 'react-native-worklets';
 
-import { spacing } from '@/constants/theme';
+import { space } from '@/constants/theme';
 import { useMeasuredSize } from '@/hooks/content/useMeasuredSize';
 import type { PanelContent } from '@/models/content';
 
@@ -123,8 +123,8 @@ export function ItemCarousel({ content, isOverCamera, isHidden }: ItemCarouselPr
 }
 
 const styles = StyleSheet.create({
-  container: { flex: 1, gap: spacing.sm },
+  container: { flex: 1, gap: space.sm },
   // The margin and the padding cancel out, and leave a gap between two pages during a swipe.
-  stage: { flex: 1, marginHorizontal: -spacing.sm },
-  page: { flex: 1, paddingHorizontal: spacing.sm },
+  stage: { flex: 1, marginHorizontal: -space.sm },
+  page: { flex: 1, paddingHorizontal: space.sm },
 });

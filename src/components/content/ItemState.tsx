@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { BlurPanel, LoadingView, StateView } from '@/components/common';
 import { INTERNET_REQUIRED_MESSAGE } from '@/constants/messages';
-import { spacing } from '@/constants/theme';
+import { space } from '@/constants/theme';
 
 function StateCard({ children }: PropsWithChildren) {
   return (
@@ -50,5 +50,5 @@ export function ItemFailure({ kind, onRetry }: { kind: MediaKind; onRetry: () =>
 
 const styles = StyleSheet.create({
   page: { flex: 1, justifyContent: 'center' },
-  card: { flexShrink: 1, justifyContent: 'center', paddingVertical: spacing.lg },
+  card: { flexShrink: 1, justifyContent: 'center', paddingVertical: space.lg },
 });

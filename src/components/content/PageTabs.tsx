@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import Animated, { useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
 
 import { BlurPanel, Icon, MEDIA_KIND_ICONS, Touchable } from '@/components/common';
-import { radii, sizes, spacing } from '@/constants/theme';
+import { radii, sizes, space } from '@/constants/theme';
 import { defineStyles } from '@/hooks/usePalette';
 import type { PanelItem } from '@/models/content';
 
@@ -55,10 +55,10 @@ const useStyles = defineStyles(({ colors }) => ({
   tab: { width: TAB_SIZE, height: TAB_SIZE, alignItems: 'center', justifyContent: 'center' },
   highlight: {
     position: 'absolute',
-    top: spacing.xs,
-    left: spacing.xs,
-    width: TAB_SIZE - spacing.sm,
-    height: TAB_SIZE - spacing.sm,
+    top: space.xs,
+    left: space.xs,
+    width: TAB_SIZE - space.sm,
+    height: TAB_SIZE - space.sm,
     borderRadius: radii.pill,
     borderWidth: 1.5,
     borderColor: colors.accentText,

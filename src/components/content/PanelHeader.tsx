@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
 
 import { AppText, BlurPanel, RoundButton } from '@/components/common';
-import { spacing } from '@/constants/theme';
+import { space } from '@/constants/theme';
 import type { PanelContent } from '@/models/content';
 import { joinDetails } from '@/utils/format';
 
@@ -79,10 +79,10 @@ export function PanelHeader({ content, isCollapsible, onReport, onClose }: Panel
 }
 
 const styles = StyleSheet.create({
-  header: { maxHeight: '45%', flexDirection: 'row', paddingEnd: spacing.sm + spacing.xs },
+  header: { maxHeight: '45%', flexDirection: 'row', paddingEnd: space.sm + space.xs },
   content: { flexGrow: 1, justifyContent: 'center' },
-  text: { paddingVertical: spacing.sm + 2, paddingStart: spacing.md, paddingEnd: spacing.xs },
+  text: { paddingVertical: space.sm + 2, paddingStart: space.md, paddingEnd: space.xs },
   buttonRow: { flexDirection: 'row-reverse', alignItems: 'center' },
-  buttonColumn: { paddingTop: spacing.sm },
+  buttonColumn: { paddingTop: space.sm },
   report: { backgroundColor: 'transparent' },
 });

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { useSharedValue } from 'react-native-reanimated';
 
 import { AppText, BlurPanel } from '@/components/common';
-import { spacing } from '@/constants/theme';
+import { space } from '@/constants/theme';
 import { useDecodedImage } from '@/hooks/content/useDecodedImage';
 import { useMeasuredSize } from '@/hooks/content/useMeasuredSize';
 import type { ZoomState } from '@/hooks/content/useZoomGesture';
@@ -62,11 +62,11 @@ export function PhotoPage({ url, label, hasThenAndNow, zoomState }: PhotoPagePro
 }
 
 const styles = StyleSheet.create({
-  page: { flex: 1, gap: spacing.sm },
+  page: { flex: 1, gap: space.sm },
   sliderBar: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: spacing.sm,
-    paddingHorizontal: spacing.md,
+    gap: space.sm,
+    paddingHorizontal: space.md,
   },
 });

@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
 import { AppText, RoundButton } from '@/components/common';
-import { spacing } from '@/constants/theme';
+import { space } from '@/constants/theme';
 import { usePalette } from '@/hooks/usePalette';
 import type { PanelItem, Playback } from '@/models/content';
 import { computeProgress } from '@/services/content/playbackProgress';
@@ -61,9 +61,9 @@ const styles = StyleSheet.create({
   controls: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: spacing.sm,
-    padding: spacing.sm,
-    paddingEnd: spacing.md,
+    gap: space.sm,
+    padding: space.sm,
+    paddingEnd: space.md,
   },
   time: { minWidth: 30, alignItems: 'flex-end' },
   digits: { fontVariant: ['tabular-nums'] },

@@ -1,7 +1,7 @@
 import { ScrollView, StyleSheet, type ScrollViewProps } from 'react-native';
 
 import { AppText } from '@/components/common';
-import { spacing } from '@/constants/theme';
+import { space } from '@/constants/theme';
 
 interface ScrollingTextProps extends Pick<ScrollViewProps, 'style' | 'onContentSizeChange'> {
   text: string;
@@ -18,6 +18,6 @@ export function ScrollingText({ text, isCompact, ...scrollViewProps }: Scrolling
 }
 
 const styles = StyleSheet.create({
-  compact: { paddingHorizontal: spacing.md },
-  regular: { padding: spacing.md + spacing.xs, fontSize: 18, lineHeight: 27 },
+  compact: { paddingHorizontal: space.md },
+  regular: { padding: space.md + space.xs, fontSize: 18, lineHeight: 27 },
 });

@@ -2,7 +2,7 @@ import { useState, type PropsWithChildren } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText, BlurPanel, Icon, Touchable } from '@/components/common';
-import { sizes, spacing, textVariants } from '@/constants/theme';
+import { sizes, space, textVariants } from '@/constants/theme';
 import { useMeasuredSize } from '@/hooks/content/useMeasuredSize';
 
 import { ScrollingText } from './ScrollingText';
@@ -11,7 +11,7 @@ import { ScrollingText } from './ScrollingText';
 const COLLAPSED_TEXT_FRACTION = 0.14;
 /** An expanded story that leaves less height than this for the media covers them instead. */
 const MIN_MEDIA_HEIGHT = 310;
-const CARD_PADDING = spacing.sm + spacing.xs;
+const CARD_PADDING = space.sm + space.xs;
 
 /** The story under `children`. A long one shows whole lines, scrolls, and can be expanded. */
 export function StoryCard({ story, children }: PropsWithChildren<{ story: string }>) {
@@ -68,7 +68,7 @@ export function StoryCard({ story, children }: PropsWithChildren<{ story: string
 }
 
 const styles = StyleSheet.create({
-  container: { flex: 1, gap: spacing.sm },
+  container: { flex: 1, gap: space.sm },
   media: { flex: 1 },
   invisible: { opacity: 0, pointerEvents: 'none' },
   lineSample: { position: 'absolute', start: 0, end: 0 },
@@ -77,11 +77,11 @@ const styles = StyleSheet.create({
   // The touch target overlaps the card's padding and the bottom of the last line.
   toggle: {
     minHeight: sizes.touchTarget,
-    marginTop: -spacing.xs,
+    marginTop: -space.xs,
     marginBottom: -CARD_PADDING,
-    paddingHorizontal: spacing.md,
+    paddingHorizontal: space.md,
     flexDirection: 'row',
     alignItems: 'center',
-    gap: spacing.xs,
+    gap: space.xs,
   },
 });

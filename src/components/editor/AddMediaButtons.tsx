@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 
 import { AppText, Icon, Touchable, type IconName } from '@/components/common';
-import { radii, spacing } from '@/constants/theme';
+import { radii, space } from '@/constants/theme';
 import type { FileSource } from '@/hooks/editor/useMediaSources';
 import { defineStyles } from '@/hooks/usePalette';
 
@@ -45,14 +45,14 @@ export function AddMediaButtons({ isDisabled, onSelect }: AddMediaButtonsProps) 
 }
 
 const useStyles = defineStyles(({ colors }) => ({
-  grid: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  grid: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
   button: {
     flexBasis: '30%',
     flexGrow: 1,
     alignItems: 'center',
-    gap: spacing.xs,
-    paddingHorizontal: spacing.xs,
-    paddingVertical: spacing.sm + spacing.xs,
+    gap: space.xs,
+    paddingHorizontal: space.xs,
+    paddingVertical: space.sm + space.xs,
     borderRadius: radii.field,
     backgroundColor: colors.control,
   },

@@ -1,13 +1,12 @@
 import { View } from 'react-native';
 
 import { AppText, GroupedList, NoticeBar, PillButton } from '@/components/common';
-import { radii, spacing } from '@/constants/theme';
+import { radii, space } from '@/constants/theme';
 import { useDraftService } from '@/hooks/editor/useDraftState';
 import { defineStyles } from '@/hooks/usePalette';
 import type { Draft, DraftContent } from '@/models/draft';
 import { toDraftContent } from '@/services/drafts/draftContent';
-import { joinDetails } from '@/utils/format';
-import { formatCoordinates } from '@/utils/format';
+import { formatCoordinates, joinDetails } from '@/utils/format';
 
 const FIELD_LABELS: Record<string, string> = {
   title: 'Title',
@@ -77,8 +76,8 @@ export function ConflictCard({ draft }: { draft: Draft }) {
 
 const useStyles = defineStyles(({ colors }) => ({
   version: {
-    gap: spacing.sm,
-    padding: spacing.sm + spacing.xs,
+    gap: space.sm,
+    padding: space.sm + space.xs,
     borderRadius: radii.card,
     borderWidth: 1,
     borderColor: colors.separator,

@@ -1,7 +1,7 @@
 import { StyleSheet, View, type ViewProps } from 'react-native';
 
 import { AppText, Icon, type IconName } from '@/components/common';
-import { spacing, type ColorName } from '@/constants/theme';
+import { space, type ColorName } from '@/constants/theme';
 
 interface IconNoteProps extends ViewProps {
   icon: IconName;
@@ -30,6 +30,6 @@ export function IconNote({
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.sm },
+  row: { flexDirection: 'row', alignItems: 'flex-start', gap: space.sm },
   text: { flexShrink: 1 },
 });

@@ -9,7 +9,7 @@ import {
   TextField,
   Thumbnail,
 } from '@/components/common';
-import { spacing } from '@/constants/theme';
+import { space } from '@/constants/theme';
 import type { DraftMediaItem } from '@/hooks/editor/useDraftMedia';
 import { useDraftService, useDraftState, useSyncFailure } from '@/hooks/editor/useDraftState';
 import type { Draft } from '@/models/draft';
@@ -98,10 +98,10 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
-    gap: spacing.sm,
-    paddingHorizontal: spacing.md,
-    paddingBottom: spacing.sm + spacing.xs,
+    gap: space.sm,
+    paddingHorizontal: space.md,
+    paddingBottom: space.sm + space.xs,
   },
   reason: { flexGrow: 1, flexShrink: 1, flexBasis: 180 },
-  textField: { paddingHorizontal: spacing.md, paddingBottom: spacing.md },
+  textField: { paddingHorizontal: space.md, paddingBottom: space.md },
 });

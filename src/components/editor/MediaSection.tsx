@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 
 import { ConfirmDialog, GroupedList, LoadingView, NoticeBar } from '@/components/common';
-import { spacing } from '@/constants/theme';
+import { space } from '@/constants/theme';
 import { useRuntime } from '@/contexts/RuntimeContext';
 import { useDraftMedia } from '@/hooks/editor/useDraftMedia';
 import { useDraftService } from '@/hooks/editor/useDraftState';
@@ -109,4 +109,4 @@ export function MediaSection({ draft }: { draft: Draft }) {
   );
 }
 
-const styles = StyleSheet.create({ sources: { padding: spacing.md, gap: spacing.sm } });
+const styles = StyleSheet.create({ sources: { padding: space.md, gap: space.sm } });

@@ -4,7 +4,7 @@ import { memo, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { GroupedCell } from '@/components/common';
-import { spacing } from '@/constants/theme';
+import { space } from '@/constants/theme';
 import { usePullToRefresh } from '@/hooks/usePullToRefresh';
 import type { Draft } from '@/models/draft';
 import { wasEverSubmitted } from '@/services/drafts/ownMemoryList';
@@ -51,6 +51,6 @@ export function OwnMemoryList({ memories, header, onRefresh }: OwnMemoryListProp
 }
 
 const styles = StyleSheet.create({
-  content: { padding: spacing.md, paddingTop: spacing.sm },
-  header: { paddingBottom: spacing.md },
+  content: { padding: space.md, paddingTop: space.sm },
+  header: { paddingBottom: space.md },
 });

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import { AppText, ListRow, StatusBadge, Thumbnail } from '@/components/common';
-import { spacing } from '@/constants/theme';
+import { space } from '@/constants/theme';
 import { useDraftMedia } from '@/hooks/editor/useDraftMedia';
 import type { Draft } from '@/models/draft';
 import { getDisplayTitle } from '@/services/drafts/ownMemoryList';
@@ -41,5 +41,5 @@ export function OwnMemoryRow({ draft, onPress }: OwnMemoryRowProps) {
 }
 
 const styles = StyleSheet.create({
-  badges: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.xs, paddingVertical: 2 },
+  badges: { flexDirection: 'row', flexWrap: 'wrap', gap: space.xs, paddingVertical: 2 },
 });

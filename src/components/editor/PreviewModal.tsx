@@ -6,7 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { AppModal, AppText, HudScope } from '@/components/common';
 import { ContentPanel } from '@/components/content/ContentPanel';
-import { OVERLAY_MAX_FONT_SCALE, spacing, themes } from '@/constants/theme';
+import { OVERLAY_MAX_FONT_SCALE, space, themes } from '@/constants/theme';
 import { useDraftMedia } from '@/hooks/editor/useDraftMedia';
 import type { PanelContent } from '@/models/content';
 import type { Draft } from '@/models/draft';
@@ -58,5 +58,5 @@ export function PreviewModal({ draft, authorName, isVisible, onClose }: PreviewM
 
 const styles = StyleSheet.create({
   backdrop: { flex: 1, backgroundColor: themes.hud.colors.background },
-  content: { flex: 1, gap: spacing.sm, padding: spacing.sm },
+  content: { flex: 1, gap: space.sm, padding: space.sm },
 });

@@ -3,7 +3,7 @@ import { useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText, PillButton } from '@/components/common';
-import { spacing } from '@/constants/theme';
+import { space } from '@/constants/theme';
 import type { RecordingSession } from '@/hooks/editor/useMediaSources';
 import { useDeviceState } from '@/hooks/useAppStores';
 import { formatPlaybackTime } from '@/utils/format';
@@ -51,7 +51,7 @@ export function RecorderPanel({ session }: { session: RecordingSession }) {
 }
 
 const styles = StyleSheet.create({
-  panel: { gap: spacing.xs },
-  clock: { alignItems: 'center', gap: spacing.xs, paddingBottom: spacing.sm },
+  panel: { gap: space.xs },
+  clock: { alignItems: 'center', gap: space.xs, paddingBottom: space.sm },
   time: { fontVariant: ['tabular-nums'] },
 });

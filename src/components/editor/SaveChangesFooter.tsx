@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 
 import { ConfirmDialog, PillButton, ScreenFooter } from '@/components/common';
-import { spacing } from '@/constants/theme';
+import { space } from '@/constants/theme';
 import { useDraftService } from '@/hooks/editor/useDraftState';
 import type { EditorActions } from '@/hooks/editor/useEditorActions';
 import type { Draft } from '@/models/draft';
@@ -80,7 +80,7 @@ export function SaveChangesFooter({ draft, actions }: { draft: Draft; actions: E
 }
 
 const styles = StyleSheet.create({
-  buttons: { flexDirection: 'row', flexWrap: 'wrap-reverse', gap: spacing.sm },
-  discardButton: { flexGrow: 1, paddingHorizontal: spacing.md },
-  saveButton: { flexGrow: 3, paddingHorizontal: spacing.md },
+  buttons: { flexDirection: 'row', flexWrap: 'wrap-reverse', gap: space.sm },
+  discardButton: { flexGrow: 1, paddingHorizontal: space.md },
+  saveButton: { flexGrow: 3, paddingHorizontal: space.md },
 });

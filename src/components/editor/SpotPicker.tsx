@@ -6,7 +6,7 @@ import { GroupedList, Icon, ListRow, RoundButton } from '@/components/common';
 import { buildPositionOverlays } from '@/components/map/mapOverlays';
 import { MemoryPin } from '@/components/map/MemoryPin';
 import { LOW_ACCURACY_MESSAGE } from '@/constants/messages';
-import { spacing } from '@/constants/theme';
+import { space } from '@/constants/theme';
 import { useRuntime } from '@/contexts/RuntimeContext';
 import { useDraftService } from '@/hooks/editor/useDraftState';
 import { useSpotViewport } from '@/hooks/editor/useSpotViewport';
@@ -102,5 +102,5 @@ export const SpotPicker = memo(function SpotPicker({ draftId, spot }: SpotPicker
 
 const styles = StyleSheet.create({
   map: { height: 260 },
-  locateButton: { position: 'absolute', top: spacing.sm, end: spacing.sm },
+  locateButton: { position: 'absolute', top: space.sm, end: space.sm },
 });

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 
 import { AppText, GroupedList, NoticeBar, PillButton, TextField } from '@/components/common';
 import { INTERNET_REQUIRED_MESSAGE } from '@/constants/messages';
-import { radii, spacing } from '@/constants/theme';
+import { radii, space } from '@/constants/theme';
 import type { AuthorName } from '@/hooks/editor/useAuthorName';
 import type { EditorActions } from '@/hooks/editor/useEditorActions';
 import { useDeviceState } from '@/hooks/useAppStores';
@@ -97,9 +97,9 @@ export function SubmitSection({ actions, authorName, isSubmitted }: SubmitSectio
 }
 
 const useStyles = defineStyles(({ colors }) => ({
-  list: { gap: spacing.sm },
+  list: { gap: space.sm },
   checklist: {
-    padding: spacing.sm + spacing.xs,
+    padding: space.sm + space.xs,
     borderRadius: radii.field,
     backgroundColor: colors.accentFill,
   },

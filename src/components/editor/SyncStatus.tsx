@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import { AppText, Badge, Icon, type IconName } from '@/components/common';
-import { OVERLAY_MAX_FONT_SCALE, spacing, type Tone } from '@/constants/theme';
+import { OVERLAY_MAX_FONT_SCALE, space, type Tone } from '@/constants/theme';
 import { useSyncFailure } from '@/hooks/editor/useDraftState';
 import { useDeviceState } from '@/hooks/useAppStores';
 import { defineStyles } from '@/hooks/usePalette';
@@ -93,10 +93,10 @@ const useStyles = defineStyles(({ colors }) => ({
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
-    gap: spacing.xs,
-    marginTop: -spacing.sm,
-    paddingHorizontal: spacing.md,
-    paddingBottom: spacing.sm,
+    gap: space.xs,
+    marginTop: -space.sm,
+    paddingHorizontal: space.md,
+    paddingBottom: space.sm,
     borderBottomWidth: StyleSheet.hairlineWidth,
     borderBottomColor: colors.separator,
   },

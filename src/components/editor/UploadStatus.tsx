@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 
 import { AppText } from '@/components/common';
-import { radii, spacing } from '@/constants/theme';
+import { radii, space } from '@/constants/theme';
 import { defineStyles } from '@/hooks/usePalette';
 import type { Draft, DraftItem } from '@/models/draft';
 import type { ItemState } from '@/services/drafts/draftStatus';
@@ -74,5 +74,5 @@ const useStyles = defineStyles(({ colors }) => ({
     backgroundColor: colors.control,
   },
   fill: { flex: 1, borderRadius: radii.pill, backgroundColor: colors.accent },
-  note: { gap: spacing.xs },
+  note: { gap: space.xs },
 }));

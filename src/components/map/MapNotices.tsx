@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import { AppText, BlurPanel, NoticePill, PillButton } from '@/components/common';
-import { spacing } from '@/constants/theme';
+import { space } from '@/constants/theme';
 import { useLocationState } from '@/hooks/useAppStores';
 import { useIsOffline } from '@/hooks/useNearbyQuery';
 import { selectHasLowAccuracy, selectIsLocationOff } from '@/stores/locationStore';
@@ -41,12 +41,12 @@ export function MapNotices() {
 }
 
 const styles = StyleSheet.create({
-  banner: { gap: spacing.sm, padding: spacing.sm + spacing.xs },
+  banner: { gap: space.sm, padding: space.sm + space.xs },
   pills: {
     flexDirection: 'row',
     flexWrap: 'wrap',
     justifyContent: 'center',
-    gap: spacing.sm,
+    gap: space.sm,
     pointerEvents: 'none',
   },
 });

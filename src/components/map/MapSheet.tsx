@@ -5,7 +5,7 @@ import BottomSheet, {
 import type { Ref } from 'react';
 
 import { BlurPanel } from '@/components/common';
-import { OVERLAY_MAX_FONT_SCALE, radii, spacing } from '@/constants/theme';
+import { OVERLAY_MAX_FONT_SCALE, radii, space } from '@/constants/theme';
 import { FontScaleCapContext } from '@/contexts/AppearanceContext';
 import { defineStyles } from '@/hooks/usePalette';
 
@@ -41,6 +41,6 @@ const useStyles = defineStyles(({ colors }) => ({
     borderBottomRightRadius: 0,
     pointerEvents: 'none',
   },
-  handle: { paddingVertical: spacing.sm },
+  handle: { paddingVertical: space.sm },
   handleIndicator: { width: 36, height: 5, opacity: 0.4, backgroundColor: colors.textSecondary },
 }));

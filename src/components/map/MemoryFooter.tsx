@@ -11,13 +11,13 @@ import {
   type IconName,
 } from '@/components/common';
 import { INTERNET_REQUIRED_MESSAGE } from '@/constants/messages';
-import { spacing } from '@/constants/theme';
+import { space } from '@/constants/theme';
 import { useFooterAction } from '@/hooks/map/useFooterAction';
 import { useMapState, useSessionState } from '@/hooks/useAppStores';
 import { useBackButton } from '@/hooks/useBackButton';
 import { useIsOffline } from '@/hooks/useNearbyQuery';
 import type { PinGroup } from '@/services/map/nearbyMemories';
-import { formatDistance, joinDetails } from '@/utils/format';
+import { formatMetricDistance, joinDetails } from '@/utils/format';
 
 import { MapSheet } from './MapSheet';
 import { SpotPager } from './SpotPager';
@@ -78,7 +78,7 @@ export function MemoryFooter({
             <View style={styles.details}>
               {distanceM !== null && (
                 <AppText variant="detailStrong" color="accentText">
-                  {`${formatDistance(distanceM)} away`}
+                  {`${formatMetricDistance(distanceM)} away`}
                 </AppText>
               )}
               <MediaKindIcons kinds={memory.mediaKinds} />
@@ -126,14 +126,14 @@ export function MemoryFooter({
 
 const styles = StyleSheet.create({
   footer: {
-    paddingHorizontal: spacing.md,
-    paddingBottom: spacing.md,
-    gap: spacing.sm + spacing.xs,
+    paddingHorizontal: space.md,
+    paddingBottom: space.md,
+    gap: space.sm + space.xs,
   },
-  header: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.sm },
-  summary: { flex: 1, gap: 2, paddingStart: spacing.xs },
-  details: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.sm },
+  header: { flexDirection: 'row', alignItems: 'flex-start', gap: space.sm },
+  summary: { flex: 1, gap: 2, paddingStart: space.xs },
+  details: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.sm },
   origin: { maxWidth: '100%' },
-  actions: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  actions: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
   action: { flex: 1 },
 });

@@ -10,13 +10,13 @@ import {
   MediaKindIcons,
   StateView,
 } from '@/components/common';
-import { spacing } from '@/constants/theme';
+import { space } from '@/constants/theme';
 import { useLocationState, useMapState } from '@/hooks/useAppStores';
 import { useMemoryNavigation } from '@/hooks/useMemoryNavigation';
 import { useNearbyQuery } from '@/hooks/useNearbyQuery';
 import { sortByDistance } from '@/services/map/nearbyMemories';
 import { selectIsLocationOff } from '@/stores/locationStore';
-import { formatDistance, joinDetails } from '@/utils/format';
+import { formatMetricDistance, joinDetails } from '@/utils/format';
 
 import { YearTile } from './YearTile';
 
@@ -84,7 +84,7 @@ export function NearbyResults({ isHidden, onSelect }: NearbyResultsProps) {
               numberOfLines={1}
               style={styles.distance}
             >
-              {joinDetails(formatDistance(memory.distanceM), memory.placeLabel)}
+              {joinDetails(formatMetricDistance(memory.distanceM), memory.placeLabel)}
             </AppText>
             <MediaKindIcons kinds={memory.mediaKinds} />
           </View>
@@ -95,6 +95,6 @@ export function NearbyResults({ isHidden, onSelect }: NearbyResultsProps) {
 }
 
 const styles = StyleSheet.create({
-  details: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  details: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
   distance: { flex: 1 },
 });

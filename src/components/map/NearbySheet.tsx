@@ -3,7 +3,7 @@ import { memo, useEffect, useState } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 
 import { RoundButton } from '@/components/common';
-import { SHEET_SNAP_FRACTIONS, spacing } from '@/constants/theme';
+import { SHEET_SNAP_FRACTIONS, space } from '@/constants/theme';
 import { useRuntime } from '@/contexts/RuntimeContext';
 import { useDeviceState } from '@/hooks/useAppStores';
 import { useBackButton } from '@/hooks/useBackButton';
@@ -116,9 +116,9 @@ const styles = StyleSheet.create({
   hiddenList: { display: 'none' },
   header: {
     flexDirection: 'row',
-    gap: spacing.sm,
-    paddingHorizontal: spacing.md,
-    paddingBottom: spacing.sm,
+    gap: space.sm,
+    paddingHorizontal: space.md,
+    paddingBottom: space.sm,
   },
-  content: { padding: spacing.md, paddingTop: spacing.xs },
+  content: { padding: space.md, paddingTop: space.xs },
 });

@@ -2,9 +2,9 @@ import { computeDistanceM, type Place } from '@thenabouts/domain';
 
 import { ErrorView, GroupedList, Icon, ListRow, LoadingView, StateView } from '@/components/common';
 import { STREET_DATA_CREDIT } from '@/constants/messages';
-import { usePlaceSearch } from '@/hooks/map/usePlaceSearch';
+import { usePlacesQuery } from '@/hooks/map/usePlacesQuery';
 import { useMapState } from '@/hooks/useAppStores';
-import { formatDistance } from '@/utils/format';
+import { formatMetricDistance } from '@/utils/format';
 
 interface PlaceResultsProps {
   searchText: string;
@@ -12,7 +12,7 @@ interface PlaceResultsProps {
 }
 
 export function PlaceResults({ searchText, onSelect }: PlaceResultsProps) {
-  const { data: places, error, refetch } = usePlaceSearch(searchText);
+  const { data: places, error, refetch } = usePlacesQuery(searchText);
   const userAnchor = useMapState((state) => state.userAnchor);
 
   if (error)
@@ -34,7 +34,7 @@ export function PlaceResults({ searchText, onSelect }: PlaceResultsProps) {
           key={`${place.placeLabel},${place.lat},${place.lng}`}
           testID="place-result"
           title={place.placeLabel}
-          subtitle={userAnchor && formatDistance(computeDistanceM(userAnchor, place))}
+          subtitle={userAnchor && formatMetricDistance(computeDistanceM(userAnchor, place))}
           leading={<Icon name="location" color="textSecondary" />}
           onPress={() => onSelect(place)}
         />

@@ -2,10 +2,10 @@ import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
 import { AppText, BlurPanel, HudScope, Icon, RoundButton } from '@/components/common';
 import { STREET_DATA_CREDIT } from '@/constants/messages';
-import { spacing, themes } from '@/constants/theme';
+import { space, themes } from '@/constants/theme';
 import type { WalkingRoute } from '@/hooks/map/useWalkingRoute';
 import { useMapState } from '@/hooks/useAppStores';
-import { formatDistance, formatTravelTime } from '@/utils/format';
+import { formatMetricDistance, formatTravelTime } from '@/utils/format';
 
 /** The remaining length and time of the walking route. */
 export function RouteBanner({ status, route }: WalkingRoute) {
@@ -22,7 +22,7 @@ export function RouteBanner({ status, route }: WalkingRoute) {
           {route ? (
             <View style={styles.figures}>
               <AppText variant="heading">{formatTravelTime(route.durationS)}</AppText>
-              <AppText color="textSecondary">{formatDistance(route.distanceM)}</AppText>
+              <AppText color="textSecondary">{formatMetricDistance(route.distanceM)}</AppText>
             </View>
           ) : (
             <AppText variant="bodyStrong">Finding the way…</AppText>
@@ -49,15 +49,15 @@ const styles = StyleSheet.create({
     minHeight: 72,
     flexDirection: 'row',
     alignItems: 'center',
-    gap: spacing.sm,
-    paddingHorizontal: spacing.sm + spacing.xs,
-    paddingVertical: spacing.sm,
+    gap: space.sm,
+    paddingHorizontal: space.sm + space.xs,
+    paddingVertical: space.sm,
   },
   text: { flex: 1 },
   figures: {
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'baseline',
-    columnGap: spacing.sm,
+    columnGap: space.sm,
   },
 });

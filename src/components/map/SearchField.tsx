@@ -1,7 +1,7 @@
 import { TextInput, View } from 'react-native';
 
 import { Icon, Touchable } from '@/components/common';
-import { OVERLAY_MAX_FONT_SCALE, radii, sizes, spacing, textVariants } from '@/constants/theme';
+import { OVERLAY_MAX_FONT_SCALE, radii, sizes, space, textVariants } from '@/constants/theme';
 import { defineStyles, usePalette } from '@/hooks/usePalette';
 
 interface SearchFieldProps {
@@ -45,7 +45,7 @@ const useStyles = defineStyles(({ colors }) => ({
     flex: 1,
     flexDirection: 'row',
     alignItems: 'center',
-    paddingStart: spacing.md,
+    paddingStart: space.md,
     borderRadius: radii.pill,
     backgroundColor: colors.control,
   },
@@ -53,7 +53,7 @@ const useStyles = defineStyles(({ colors }) => ({
     flex: 1,
     minWidth: 0,
     height: sizes.touchTarget,
-    paddingHorizontal: spacing.sm,
+    paddingHorizontal: space.sm,
     paddingVertical: 0,
     outlineWidth: 0,
     outlineStyle: 'solid',

@@ -2,7 +2,7 @@ import type { NearbyMemory } from '@thenabouts/domain';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText, RoundButton } from '@/components/common';
-import { spacing } from '@/constants/theme';
+import { space } from '@/constants/theme';
 import type { PinGroup } from '@/services/map/nearbyMemories';
 
 interface SpotPagerProps {
@@ -36,6 +36,6 @@ export function SpotPager({ group, selectedId, onSelect }: SpotPagerProps) {
 }
 
 const styles = StyleSheet.create({
-  pager: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  pager: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
   label: { flex: 1 },
 });

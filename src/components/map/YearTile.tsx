@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 
 import { AppText, Icon } from '@/components/common';
-import { radii, spacing } from '@/constants/theme';
+import { radii, space } from '@/constants/theme';
 import { defineStyles } from '@/hooks/usePalette';
 
 /** Stands where other lists have a thumbnail: a memory's pictures are revealed only at its spot. */
@@ -22,8 +22,8 @@ export function YearTile({ eraYear }: { eraYear: number | null }) {
 
 const useStyles = defineStyles(({ colors }) => ({
   tile: {
-    width: spacing.xxl,
-    height: spacing.xxl,
+    width: space.xxl,
+    height: space.xxl,
     borderRadius: radii.field,
     alignItems: 'center',
     justifyContent: 'center',

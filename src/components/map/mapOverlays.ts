@@ -1,6 +1,6 @@
 import { toLngLat } from '@thenabouts/domain';
 
-import type { ThemeColors } from '@/constants/theme';
+import type { PaletteColors } from '@/constants/theme';
 import type { WalkingRoute } from '@/hooks/map/useWalkingRoute';
 import type { PositionFix } from '@/models/location';
 import type { MapOverlay } from '@/models/map';
@@ -10,7 +10,7 @@ const ACCURACY_CIRCLE_POINT_COUNT = 48;
 
 export function buildRouteOverlays(
   walkingRoute: WalkingRoute | null,
-  colors: ThemeColors,
+  colors: PaletteColors,
 ): MapOverlay[] {
   const getGeometry = (status: 'ready' | 'unavailable'): MapOverlay['geometry'] =>
     walkingRoute?.status === status
@@ -47,7 +47,10 @@ export function buildRouteOverlays(
   ];
 }
 
-export function buildPositionOverlays(fix: PositionFix | null, colors: ThemeColors): MapOverlay[] {
+export function buildPositionOverlays(
+  fix: PositionFix | null,
+  colors: PaletteColors,
+): MapOverlay[] {
   const ring = fix && buildCircle(fix, fix.accuracyM, ACCURACY_CIRCLE_POINT_COUNT).map(toLngLat);
   return [
     {

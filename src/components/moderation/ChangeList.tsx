@@ -3,7 +3,7 @@ import { Fragment, useMemo } from 'react';
 import { Text, View } from 'react-native';
 
 import { AppText, GroupedList } from '@/components/common';
-import { spacing } from '@/constants/theme';
+import { space } from '@/constants/theme';
 import { defineStyles } from '@/hooks/usePalette';
 import { listChanges, type ContentChange } from '@/services/moderation/listChanges';
 
@@ -54,7 +54,7 @@ export function ChangeList({ title, before, after }: ChangeListProps) {
 }
 
 const useStyles = defineStyles(({ colors }) => ({
-  row: { gap: spacing.xs, paddingHorizontal: spacing.md, paddingVertical: spacing.sm + spacing.xs },
+  row: { gap: space.xs, paddingHorizontal: space.md, paddingVertical: space.sm + space.xs },
   added: {
     color: colors.success,
     backgroundColor: colors.successFill,

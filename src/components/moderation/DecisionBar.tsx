@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { NoticeBar, PillButton, ScreenFooter } from '@/components/common';
-import { spacing } from '@/constants/theme';
+import { space } from '@/constants/theme';
 import type { Decision } from '@/hooks/moderation/useDecisionMutation';
 import type { ReviewSession } from '@/hooks/moderation/useReviewSession';
 import { getErrorMessage } from '@/services/api/apiError';
@@ -107,6 +107,6 @@ export function DecisionBar({
 }
 
 const styles = StyleSheet.create({
-  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-  button: { flexGrow: 1, paddingHorizontal: spacing.md },
+  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
+  button: { flexGrow: 1, paddingHorizontal: space.md },
 });

@@ -5,7 +5,7 @@ import type { ReactElement } from 'react';
 import { RefreshControl, StyleSheet } from 'react-native';
 
 import { ErrorView, GroupedCell, LoadingView, NoticeBar, ScreenContent } from '@/components/common';
-import { spacing } from '@/constants/theme';
+import { space } from '@/constants/theme';
 import type { QueueQuery } from '@/hooks/moderation/useModerationQueue';
 import { usePullToRefresh } from '@/hooks/usePullToRefresh';
 import { getErrorMessage } from '@/services/api/apiError';
@@ -83,6 +83,6 @@ export function QueueList<Item extends Memory>({ query, emptyState }: QueueListP
 }
 
 const styles = StyleSheet.create({
-  list: { paddingHorizontal: spacing.md, paddingTop: spacing.sm, paddingBottom: spacing.lg },
-  notice: { marginBottom: spacing.md },
+  list: { paddingHorizontal: space.md, paddingTop: space.sm, paddingBottom: space.lg },
+  notice: { marginBottom: space.md },
 });

@@ -2,7 +2,7 @@ import { listMediaKinds, type Memory } from '@thenabouts/domain';
 import { StyleSheet, View } from 'react-native';
 
 import { Badge, ListRow, MediaKindIcons, Thumbnail } from '@/components/common';
-import { spacing } from '@/constants/theme';
+import { space } from '@/constants/theme';
 import { formatWaitingTime } from '@/services/moderation/waitingTime';
 import { formatCount, joinDetails } from '@/utils/format';
 
@@ -42,8 +42,8 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
-    columnGap: spacing.sm,
-    rowGap: spacing.xs,
-    marginTop: spacing.xs,
+    columnGap: space.sm,
+    rowGap: space.xs,
+    marginTop: space.xs,
   },
 });

@@ -2,7 +2,7 @@ import { formatInteger } from '@thenabouts/domain';
 import { View } from 'react-native';
 
 import { AppText, Touchable } from '@/components/common';
-import { radii, sizes, spacing } from '@/constants/theme';
+import { radii, sizes, space } from '@/constants/theme';
 import { defineStyles } from '@/hooks/usePalette';
 
 interface QueueTabsProps<Name extends string> {
@@ -51,8 +51,8 @@ export function QueueTabs<Name extends string>({
 const useStyles = defineStyles(({ colors, colorScheme }) => ({
   control: {
     flexDirection: 'row',
-    marginHorizontal: spacing.md,
-    marginBottom: spacing.sm,
+    marginHorizontal: space.md,
+    marginBottom: space.sm,
     padding: 2,
     borderRadius: radii.sheet,
     backgroundColor: colors.control,
@@ -65,15 +65,15 @@ const useStyles = defineStyles(({ colors, colorScheme }) => ({
     alignContent: 'center',
     alignItems: 'center',
     justifyContent: 'center',
-    columnGap: spacing.sm,
-    padding: spacing.xs,
+    columnGap: space.sm,
+    padding: space.xs,
     borderRadius: radii.sheet,
   },
   selected: { backgroundColor: colorScheme === 'dark' ? colors.control : colors.surface },
   count: {
     minWidth: 20,
     alignItems: 'center',
-    paddingHorizontal: spacing.xs + 2,
+    paddingHorizontal: space.xs + 2,
     paddingVertical: 2,
     borderRadius: radii.pill,
     backgroundColor: colors.accent,

@@ -10,7 +10,7 @@ import {
   PillButton,
   TextField,
 } from '@/components/common';
-import { spacing } from '@/constants/theme';
+import { space } from '@/constants/theme';
 import { getErrorMessage } from '@/services/api/apiError';
 import { applyPreset, findSelectedPreset, type ReasonPreset } from '@/services/moderation/reasons';
 
@@ -97,6 +97,6 @@ export function ReasonSheet({
 }
 
 const styles = StyleSheet.create({
-  presets: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  presets: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
   field: { minHeight: 96 },
 });

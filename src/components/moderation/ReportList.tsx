@@ -3,7 +3,7 @@ import { formatDistanceToNow } from 'date-fns/formatDistanceToNow';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText, GroupedList, Icon } from '@/components/common';
-import { spacing } from '@/constants/theme';
+import { space } from '@/constants/theme';
 import { formatCount, joinDetails } from '@/utils/format';
 
 export function ReportList({ reports }: Pick<ReportedMemory, 'reports'>) {
@@ -28,6 +28,6 @@ export function ReportList({ reports }: Pick<ReportedMemory, 'reports'>) {
 }
 
 const styles = StyleSheet.create({
-  report: { flexDirection: 'row', gap: spacing.sm + spacing.xs },
+  report: { flexDirection: 'row', gap: space.sm + space.xs },
   text: { flex: 1, gap: 2 },
 });

@@ -5,7 +5,7 @@ import { useSafeAreaFrame } from 'react-native-safe-area-context';
 import { GroupTitle, ScreenContent, StatusBadge } from '@/components/common';
 import { ContentPanel } from '@/components/content/ContentPanel';
 import { HistoryCard } from '@/components/content/HistoryCard';
-import { spacing } from '@/constants/theme';
+import { space } from '@/constants/theme';
 import { useReviewSession } from '@/hooks/moderation/useReviewSession';
 
 import { ChangeList } from './ChangeList';
@@ -72,8 +72,8 @@ export function ReviewDetails({ latest, listedStatus }: ReviewDetailsProps) {
 }
 
 const styles = StyleSheet.create({
-  content: { paddingTop: spacing.sm, paddingBottom: spacing.lg },
-  preview: { gap: spacing.sm },
-  summary: { flexDirection: 'row', gap: spacing.sm, paddingHorizontal: spacing.md },
+  content: { paddingTop: space.sm, paddingBottom: space.lg },
+  preview: { gap: space.sm },
+  summary: { flexDirection: 'row', gap: space.sm, paddingHorizontal: space.md },
   summaryText: { flex: 1 },
 });

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText, GroupedList, MEDIA_KIND_ICONS, RoundButton } from '@/components/common';
 import { MemoryPin } from '@/components/map/MemoryPin';
-import { spacing } from '@/constants/theme';
+import { space } from '@/constants/theme';
 import { useRuntime } from '@/contexts/RuntimeContext';
 import { usePalette } from '@/hooks/usePalette';
 import { formatCoordinates } from '@/utils/format';
@@ -66,6 +66,6 @@ export function SpotCard({ memory }: { memory: Memory }) {
 
 const styles = StyleSheet.create({
   map: { height: 260 },
-  zoomButtons: { position: 'absolute', top: spacing.sm, end: spacing.sm, gap: spacing.sm },
-  caption: { gap: 2, paddingHorizontal: spacing.md, paddingVertical: spacing.sm + spacing.xs },
+  zoomButtons: { position: 'absolute', top: space.sm, end: space.sm, gap: space.sm },
+  caption: { gap: 2, paddingHorizontal: space.md, paddingVertical: space.sm + space.xs },
 });

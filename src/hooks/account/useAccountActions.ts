@@ -4,12 +4,12 @@ import { useRuntime } from '@/contexts/RuntimeContext';
 import { queryKeys } from '@/services/api/queryKeys';
 
 import { useDraftService } from '../editor/useDraftState';
-import { useToast } from '../useToast';
+import { useFlashToast } from '../useFlashToast';
 
 export function useAccountActions() {
   const { api, queryClient, sessionStore } = useRuntime();
   const draftService = useDraftService();
-  const showToast = useToast();
+  const showToast = useFlashToast();
   const endSession = () => sessionStore.getState().endSession('signedOut');
 
   return {

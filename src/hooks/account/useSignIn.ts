@@ -2,12 +2,12 @@ import { useMutation } from '@tanstack/react-query';
 
 import { useRuntime } from '@/contexts/RuntimeContext';
 
-import { useToast } from '../useToast';
+import { useFlashToast } from '../useFlashToast';
 
 /** The two requests of signing in: sending the link, and exchanging its code for a session. */
 export function useSignIn() {
   const { api, sessionStore } = useRuntime();
-  const showToast = useToast();
+  const showToast = useFlashToast();
   return {
     linkRequest: useMutation({ mutationFn: api.requestMagicLink }),
     verification: useMutation({

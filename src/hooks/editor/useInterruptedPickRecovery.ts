@@ -5,7 +5,7 @@ import { useRuntime } from '@/contexts/RuntimeContext';
 import { PICK_FAILURE_MESSAGE } from '@/services/drafts/importPickedFile';
 
 import { useSessionState } from '../useAppStores';
-import { useToast } from '../useToast';
+import { useFlashToast } from '../useFlashToast';
 import { useDraftService } from './useDraftState';
 
 /**
@@ -17,7 +17,7 @@ export function useInterruptedPickRecovery() {
   const { sessionStore } = useRuntime();
   const draftService = useDraftService();
   const isRestoring = useSessionState((state) => state.isRestoring);
-  const showToast = useToast();
+  const showToast = useFlashToast();
 
   useEffect(() => {
     const recovery = isRestoring ? null : draftService.recoverInterruptedPick();

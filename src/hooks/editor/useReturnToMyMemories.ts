@@ -2,13 +2,13 @@ import { StackActions, useNavigation } from '@react-navigation/native';
 
 import { useRuntime } from '@/contexts/RuntimeContext';
 
-import { useToast } from '../useToast';
+import { useFlashToast } from '../useFlashToast';
 
 /** Returns a function that confirms a finished action and shows its result in My memories. */
 export function useReturnToMyMemories() {
   const navigation = useNavigation();
   const { haptics } = useRuntime().services;
-  const showToast = useToast();
+  const showToast = useFlashToast();
 
   return (confirmation: string | null) => {
     // A slow request can finish after the user has gone elsewhere.

@@ -4,12 +4,12 @@ import type { DistanceBand, NearbyMemory } from '@thenabouts/domain';
 import { useRuntime } from '@/contexts/RuntimeContext';
 import { handOffDriving } from '@/services/map/driveHandoff';
 
-import { useToast } from '../useToast';
+import { useFlashToast } from '../useFlashToast';
 
 /** What the memory footer's button does in each distance band. */
 export function useFooterAction(memory: NearbyMemory): Record<DistanceBand, () => void> {
   const navigation = useNavigation();
-  const showToast = useToast();
+  const showToast = useFlashToast();
   const { mapStore, services } = useRuntime();
 
   async function startDriving() {

@@ -4,7 +4,7 @@ import { useEffect } from 'react';
 
 import { useMapState } from '../useAppStores';
 import { isWithdrawn, useMemoryQuery } from '../useMemoryQuery';
-import { useToast } from '../useToast';
+import { useFlashToast } from '../useFlashToast';
 
 /**
  * The selected memory in its latest form. One that has left the nearby list may just be out of
@@ -12,7 +12,7 @@ import { useToast } from '../useToast';
  */
 export function useSelectedMemory(nearbyMemories: NearbyMemory[]): NearbyMemory | null {
   const navigation = useNavigation();
-  const showToast = useToast();
+  const showToast = useFlashToast();
   const selection = useMapState((state) => state.selectedMemory);
   const selectMemory = useMapState((state) => state.selectMemory);
   const listedMemory = nearbyMemories.find(({ id }) => id === selection?.id);

@@ -2,7 +2,7 @@ import { useMutation } from '@tanstack/react-query';
 import type { Memory } from '@thenabouts/domain';
 
 import { useRuntime } from '@/contexts/RuntimeContext';
-import { useToast } from '@/hooks/useToast';
+import { useFlashToast } from '@/hooks/useFlashToast';
 import type { ApiClient } from '@/services/api/apiClient';
 import { invalidateMemory } from '@/services/api/invalidateMemory';
 
@@ -32,7 +32,7 @@ function sendDecision(api: ApiClient, { id, revision }: Memory, decision: Decisi
 /** Decides on the revision of `seenMemory`. The server refuses if that is no longer current. */
 export function useDecisionMutation(seenMemory: Memory) {
   const { api, queryClient, services } = useRuntime();
-  const showToast = useToast();
+  const showToast = useFlashToast();
   return useMutation({
     mutationFn: async (decision: Decision) => {
       await sendDecision(api, seenMemory, decision);

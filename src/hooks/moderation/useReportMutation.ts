@@ -1,12 +1,12 @@
 import { useMutation } from '@tanstack/react-query';
 
 import { useRuntime } from '@/contexts/RuntimeContext';
-import { useToast } from '@/hooks/useToast';
+import { useFlashToast } from '@/hooks/useFlashToast';
 import { invalidateMemory } from '@/services/api/invalidateMemory';
 
 export function useReportMutation(memoryId: string) {
   const { api, queryClient } = useRuntime();
-  const showToast = useToast();
+  const showToast = useFlashToast();
   return useMutation({
     mutationFn: (reason: string) => api.reportMemory(memoryId, reason),
     onSuccess: () => showToast('Report sent. Thank you.', 'success'),

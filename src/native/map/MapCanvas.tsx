@@ -8,7 +8,7 @@ import { toLngLat } from '@thenabouts/domain';
 import { useEffect, useRef, useState } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
 
-import { spacing } from '@/constants/theme';
+import { space } from '@/constants/theme';
 import type { MapViewport, MapViewProps } from '@/models/map';
 
 import { MapMarkerView } from './MapMarkerView';
@@ -18,7 +18,7 @@ import { wrapLngLat } from './wrapLngLat';
 const ANIMATION_DURATION_MS = 600;
 const MAX_ZOOM = 19;
 /** Leaves room for the markers at the edges of fitted bounds. */
-const BOUNDS_MARGIN = spacing.xxl;
+const BOUNDS_MARGIN = space.xxl;
 
 /** Where the camera came to rest, and the `viewport` prop at that time. */
 export interface SettledCamera {

@@ -2,10 +2,10 @@ import { useState, type ComponentType } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { BlurPanel, PillButton } from '@/components/common';
-import { spacing } from '@/constants/theme';
+import { space } from '@/constants/theme';
 import type { MapViewProps } from '@/models/map';
 
-import { MapAttribution } from './MapAttribution';
+import { MapboxCredits } from './MapboxCredits';
 import { MapCanvas, type SettledCamera } from './MapCanvas';
 import { useMapboxStyle, type MapboxSettings } from './useMapboxStyle';
 
@@ -26,9 +26,9 @@ export function createMapView(settings: MapboxSettings): ComponentType<MapViewPr
         />
         <View
           testID="map-attribution"
-          style={[styles.corner, { bottom: (canvasProps.insets?.bottom ?? 0) + spacing.sm }]}
+          style={[styles.corner, { bottom: (canvasProps.insets?.bottom ?? 0) + space.sm }]}
         >
-          {style.isLoaded && <MapAttribution />}
+          {style.isLoaded && <MapboxCredits />}
           {style.hasFailed && (
             <BlurPanel>
               <PillButton
@@ -49,5 +49,5 @@ export function createMapView(settings: MapboxSettings): ComponentType<MapViewPr
 
 const styles = StyleSheet.create({
   container: { position: 'absolute', inset: 0, overflow: 'hidden' },
-  corner: { position: 'absolute', start: spacing.sm, pointerEvents: 'box-none' },
+  corner: { position: 'absolute', start: space.sm, pointerEvents: 'box-none' },
 });

@@ -5,7 +5,7 @@ import {
   type ReviewedSnapshot,
 } from '@thenabouts/domain';
 
-import { formatCount, formatDistance } from '@/utils/format';
+import { formatCount, formatMetricDistance } from '@/utils/format';
 
 import { diffText, type TextSegment } from './diffText';
 
@@ -34,7 +34,7 @@ function describeChange(label: string, text: string): ContentChange {
 function comparePin(before: ReviewedSnapshot, after: ReviewedSnapshot): ContentChange[] {
   const distanceM = computeDistanceM(before, after);
   if (distanceM === 0) return [];
-  const distance = distanceM < 1 ? 'less than 1 m' : formatDistance(distanceM);
+  const distance = distanceM < 1 ? 'less than 1 m' : formatMetricDistance(distanceM);
   return [describeChange('Pin', `Moved ${distance}`)];
 }
 

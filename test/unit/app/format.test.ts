@@ -1,10 +1,10 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
-import { formatDistance, formatPlaybackTime, formatTravelTime } from '@/utils/format';
+import { formatMetricDistance, formatPlaybackTime, formatTravelTime } from '@/utils/format';
 
 test('a distance in camera range never reads as 100 m', () => {
-  assert.deepEqual([59.9999, 99.8, 100, 1000, 2999, 123_456].map(formatDistance), [
+  assert.deepEqual([59.9999, 99.8, 100, 1000, 2999, 123_456].map(formatMetricDistance), [
     '60 m',
     '99 m',
     '100 m',

@@ -6,7 +6,7 @@ import { computeDestination, toLngLat } from '@thenabouts/domain';
 import { handOffDriving } from '@/services/map/driveHandoff';
 import { groupBySpot, sortByDistance } from '@/services/map/nearbyMemories';
 import { computeRemainingRoute, needsReroute } from '@/services/map/routeProgress';
-import { frameArea } from '@/services/map/viewport';
+import { frameArea, limitInsets } from '@/services/map/viewport';
 
 const START = { lat: 48.4, lng: 15.6 };
 const createFix = (eastM, northM, accuracyM = 5) => ({
@@ -82,4 +82,10 @@ test('the drive handoff tries each URL and copies the coordinates if none opens'
   assert.deepEqual(await runHandoff('first:'), ['opened', 'first:']);
   assert.deepEqual(await runHandoff('second:'), ['opened', 'first:', 'second:']);
   assert.deepEqual(await runHandoff(null), ['copied', 'first:', 'second:', '48.400000, 15.600000']);
+});
+
+test('insets are reduced only where they would cover the whole map', () => {
+  assert.deepEqual(limitInsets({ top: 240, bottom: 260 }, 860), { top: 240, bottom: 260 });
+  assert.deepEqual(limitInsets({ top: 240, bottom: 460 }, 500), { top: 60, bottom: 300 });
+  assert.deepEqual(limitInsets({ top: 44, bottom: 0 }, 0), { top: 0, bottom: 0 });
 });

@@ -1,4 +1,4 @@
-import { usePendingQueue, useReportedQueue } from './moderation/useModerationQueue';
+import { usePendingQueue, useReportedQueue } from './useModerationQueue';
 
 /** The number of waiting and reported memories, polled; 0 for anyone but a moderator. */
 export function useReviewCount(): number {

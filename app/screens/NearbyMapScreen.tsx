@@ -10,7 +10,7 @@ import { MemoryFooter } from '@/components/map/MemoryFooter';
 import { MemoryMap } from '@/components/map/MemoryMap';
 import { NearbySheet } from '@/components/map/NearbySheet';
 import { RouteBanner } from '@/components/map/RouteBanner';
-import { SHEET_SNAP_FRACTIONS, spacing } from '@/constants/theme';
+import { SHEET_SNAP_FRACTIONS, space } from '@/constants/theme';
 import { useHeadingWarmUp } from '@/hooks/camera/useHeadingWarmUp';
 import { useMapViewport } from '@/hooks/map/useMapViewport';
 import { useNearbyRefresh } from '@/hooks/map/useNearbyRefresh';
@@ -20,7 +20,7 @@ import { useLocationState, useMapState } from '@/hooks/useAppStores';
 import { groupBySpot } from '@/services/map/nearbyMemories';
 import { limitInsets } from '@/services/map/viewport';
 
-export function MapScreen() {
+export function NearbyMapScreen() {
   const safeArea = useSafeAreaInsets();
   const fix = useLocationState((state) => state.fix);
   const isRouteRequested = useMapState((state) => state.isRouteRequested);
@@ -74,7 +74,7 @@ export function MapScreen() {
         walkingRoute={walkingRoute}
       />
       <View
-        style={[styles.banners, { paddingTop: safeArea.top + spacing.sm }]}
+        style={[styles.banners, { paddingTop: safeArea.top + space.sm }]}
         onLayout={({ nativeEvent }) => setTopInset(nativeEvent.layout.height)}
       >
         {walkingRoute && <RouteBanner {...walkingRoute} />}
@@ -87,7 +87,7 @@ export function MapScreen() {
           iconColor="info"
           label="Show my position"
           onPress={browseUserArea}
-          style={[styles.locateButton, { bottom: insets.bottom + spacing.md }]}
+          style={[styles.locateButton, { bottom: insets.bottom + space.md }]}
         />
       )}
       <NearbySheet
@@ -113,10 +113,10 @@ const styles = StyleSheet.create({
   banners: {
     position: 'absolute',
     top: 0,
-    left: spacing.md,
-    right: spacing.md,
-    gap: spacing.sm,
+    left: space.md,
+    right: space.md,
+    gap: space.sm,
     pointerEvents: 'box-none',
   },
-  locateButton: { position: 'absolute', right: spacing.sm + spacing.xs },
+  locateButton: { position: 'absolute', right: space.sm + space.xs },
 });

@@ -6,7 +6,7 @@ import { queryKeys } from '@/services/api/queryKeys';
 
 const DEBOUNCE_MS = 250;
 
-export function usePlaceSearch(searchText: string) {
+export function usePlacesQuery(searchText: string) {
   const { api } = useRuntime();
   const [debouncedText, setDebouncedText] = useState('');
 

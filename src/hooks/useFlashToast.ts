@@ -6,7 +6,7 @@ import { useRuntime } from '@/contexts/RuntimeContext';
 export type ToastTone = 'info' | 'success' | 'warning' | 'danger';
 
 /** Returns a function that shows a short message at the top of the screen and speaks it. */
-export function useToast() {
+export function useFlashToast() {
   const { screenReader } = useRuntime().services;
   return useCallback(
     (message: string, tone: ToastTone = 'info') => {

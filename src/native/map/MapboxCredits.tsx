@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { SvgXml } from 'react-native-svg';
 
 import { AppText, Touchable } from '@/components/common';
-import { radii, sizes, spacing } from '@/constants/theme';
+import { radii, sizes, space } from '@/constants/theme';
 import { defineStyles, usePalette } from '@/hooks/usePalette';
 
 const LINE_HEIGHT = 16;
@@ -26,7 +26,7 @@ function openLink(url: string) {
 }
 
 /** The logo and links that Mapbox's terms require on every map. */
-export function MapAttribution() {
+export function MapboxCredits() {
   const { colors } = usePalette();
   const styles = useStyles();
   return (
@@ -48,12 +48,12 @@ export function MapAttribution() {
 }
 
 const useStyles = defineStyles(({ colors }) => ({
-  attribution: { alignItems: 'flex-start', gap: spacing.xs, pointerEvents: 'box-none' },
-  logo: { marginStart: spacing.xs, pointerEvents: 'none' },
+  attribution: { alignItems: 'flex-start', gap: space.xs, pointerEvents: 'box-none' },
+  logo: { marginStart: space.xs, pointerEvents: 'none' },
   links: {
     flexDirection: 'row',
-    gap: spacing.xs,
-    paddingHorizontal: spacing.sm,
+    gap: space.xs,
+    paddingHorizontal: space.sm,
     borderRadius: radii.pill,
     backgroundColor: colors.panel,
   },
