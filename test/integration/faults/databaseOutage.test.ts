@@ -24,6 +24,11 @@ before(async () => {
 });
 after(() => environment?.destroy());
 
+/** Right after a short outage, a request can still draw a connection whose loss is unnoticed. */
+function waitForRecovery({ visitor }) {
+  return waitUntil(async () => (await visitor.get('/health')).status === 204);
+}
+
 test('every endpoint gives 503 while the database is unreachable, and then recovers', async () => {
   const file = await createJpeg();
   const memory = await createMemoryInStatus(roles, 'active', { media: [{ kind: 'image', file }] });
@@ -48,6 +53,7 @@ test('a connection lost inside a transaction gives 503 and changes nothing', asy
     await expectError(pendingReply, 503, 'unavailable');
   });
   await proxy.start();
+  await waitForRecovery(backend);
   assert.deepEqual(await expectSuccess(roles.owner.get(`/memories/${memory.id}`)), memory);
 });
 
@@ -57,11 +63,13 @@ test('jobs resume after an outage that began while one was running', async () =>
   smtp.mode = 'stall';
   await createMemoryInStatus(roles, 'active');
   await smtp.waitForStalledMessage(email);
+  const outputOffset = backend.getOutput().length;
   await proxy.stop();
   smtp.resume();
-  await waitUntil(() => backend.getOutput().includes('Failed to complete jobs'));
+  await waitUntil(() => backend.getOutput().includes('Failed to complete jobs', outputOffset));
 
   await proxy.start();
+  await waitForRecovery(backend);
   await createMemoryInStatus(roles, 'active', { title: 'After the outage' });
   await smtp.waitForMessage(email, /After the outage/);
 });
@@ -79,14 +87,12 @@ test('a database that stops answering gives 503 after the timeout', async () => 
     { ...environment, databaseUrl: proxy.url },
     { databaseOptions: { timeoutMs: 500 } },
   );
-  const waitForHealth = () =>
-    waitUntil(async () => (await replica.visitor.get('/health')).status === 204);
-  await waitForHealth();
+  await waitForRecovery(replica);
   proxy.discardTraffic();
   // The first request has an open connection, and the second needs a new one.
   await expectError(replica.visitor.get('/health'), 503, 'unavailable');
   await expectError(replica.connectAs(roles.owner).get('/me'), 503, 'unavailable');
   await proxy.stop();
   await proxy.start();
-  await waitForHealth();
+  await waitForRecovery(replica);
 });
