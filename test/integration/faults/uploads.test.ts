@@ -8,15 +8,15 @@ import { test } from 'node:test';
 
 import { BYTES_PER_MB } from '@thenabouts/domain';
 
-import { HOUR_MS, MINUTE_MS } from '../../backend/src/duration';
-import { deleteOrphanedFiles } from '../../backend/src/media/deleteOrphanedFiles';
-import { generateStoragePath } from '../../backend/src/media/fileNames';
-import { startBackendProcess } from '../support/backendProcess';
-import { expectSuccess } from '../support/httpClient';
-import { setUpMediaBackend } from '../support/mediaBackend';
-import { listMediaFiles, readMediaFixture } from '../support/mediaFiles';
-import { createDraft, createJpeg, uploadMedia } from '../support/memoryActions';
-import { waitUntil } from '../support/waitUntil';
+import { HOUR_MS, MINUTE_MS } from '../../../backend/src/duration';
+import { deleteOrphanedFiles } from '../../../backend/src/media/deleteOrphanedFiles';
+import { generateStoragePath } from '../../../backend/src/media/fileNames';
+import { startBackendProcess } from '../../support/backendProcess';
+import { expectSuccess } from '../../support/httpClient';
+import { setUpMediaBackend } from '../../support/mediaBackend';
+import { listMediaFiles, readMediaFixture } from '../../support/mediaFiles';
+import { createDraft, createJpeg, uploadMedia } from '../../support/memoryActions';
+import { waitUntil } from '../../support/waitUntil';
 
 const { backend, owner, getMemory, expectNoChange, storeFile } = await setUpMediaBackend();
 const { mediaStorage } = backend.dependencies;

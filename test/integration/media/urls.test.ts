@@ -1,10 +1,10 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
-import { MINUTE_MS } from '../../backend/src/duration';
-import { expectError, expectSuccess } from '../support/httpClient';
-import { setUpMediaBackend } from '../support/mediaBackend';
-import { createJpeg, createMemoryInStatus, uploadMedia } from '../support/memoryActions';
+import { MINUTE_MS } from '../../../backend/src/duration';
+import { expectError, expectSuccess } from '../../support/httpClient';
+import { setUpMediaBackend } from '../../support/mediaBackend';
+import { createJpeg, createMemoryInStatus, uploadMedia } from '../../support/memoryActions';
 
 const { backend, owner, moderator, getMemory } = await setUpMediaBackend();
 const { visitor, clock } = backend;

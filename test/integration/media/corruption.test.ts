@@ -3,10 +3,10 @@ import { test } from 'node:test';
 
 import fc from 'fast-check';
 
-import { expectSuccess } from '../support/httpClient';
-import { setUpMediaBackend } from '../support/mediaBackend';
-import { listMediaFiles, readMediaFixture } from '../support/mediaFiles';
-import { createDraft, createJpeg, uploadMedia } from '../support/memoryActions';
+import { expectSuccess } from '../../support/httpClient';
+import { setUpMediaBackend } from '../../support/mediaBackend';
+import { listMediaFiles, readMediaFixture } from '../../support/mediaFiles';
+import { createDraft, createJpeg, uploadMedia } from '../../support/memoryActions';
 
 const { backend, owner } = await setUpMediaBackend();
 const { id } = await createDraft(owner);

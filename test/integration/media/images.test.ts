@@ -5,13 +5,13 @@ import { test } from 'node:test';
 import { EMPTY_FILE_MESSAGE, MEDIA_LIMITS, UNSUPPORTED_FILE_MESSAGE } from '@thenabouts/domain';
 import sharp from 'sharp';
 
-import { convertHeic } from '../../backend/src/media/processing/convertHeic';
-import { createImage } from '../support/generateMedia';
-import { expectSuccess } from '../support/httpClient';
-import { setUpMediaBackend } from '../support/mediaBackend';
-import { readMediaFixture, resolveMediaFixturePath } from '../support/mediaFiles';
-import { createJpeg } from '../support/memoryActions';
-import { requiresTestData, resolveTestDataPath } from '../support/testData';
+import { convertHeic } from '../../../backend/src/media/processing/convertHeic';
+import { createImage } from '../../support/generateMedia';
+import { expectSuccess } from '../../support/httpClient';
+import { setUpMediaBackend } from '../../support/mediaBackend';
+import { readMediaFixture, resolveMediaFixturePath } from '../../support/mediaFiles';
+import { createJpeg } from '../../support/memoryActions';
+import { requiresTestData, resolveTestDataPath } from '../../support/testData';
 
 const { backend, storeFile, expectRefusal } = await setUpMediaBackend();
 const RED = [255, 0, 0];

@@ -5,12 +5,12 @@ import { test } from 'node:test';
 
 import { BYTES_PER_MB, UNSUPPORTED_FILE_MESSAGE } from '@thenabouts/domain';
 
-import { encodeWav } from '../../dev/encodeWav';
-import { addEditList, generateRecording, openMediaInput } from '../support/generateMedia';
-import { setUpMediaBackend } from '../support/mediaBackend';
-import { readMediaFixture } from '../support/mediaFiles';
-import { createJpeg } from '../support/memoryActions';
-import { requiresTestData, resolveTestDataPath } from '../support/testData';
+import { encodeWav } from '../../../dev/encodeWav';
+import { addEditList, generateRecording, openMediaInput } from '../../support/generateMedia';
+import { setUpMediaBackend } from '../../support/mediaBackend';
+import { readMediaFixture } from '../../support/mediaFiles';
+import { createJpeg } from '../../support/memoryActions';
+import { requiresTestData, resolveTestDataPath } from '../../support/testData';
 
 const { storeFile, expectRefusal } = await setUpMediaBackend();
 const PRIVATE_TAG_PATTERN =

@@ -4,17 +4,17 @@ import { test } from 'node:test';
 
 import { MEDIA_COUNT_MESSAGE, PROFILE_QUOTA } from '@thenabouts/domain';
 
-import { expectError, expectSuccess } from '../support/httpClient';
-import { setUpMediaBackend } from '../support/mediaBackend';
-import { listMediaFiles } from '../support/mediaFiles';
+import { expectError, expectSuccess } from '../../support/httpClient';
+import { setUpMediaBackend } from '../../support/mediaBackend';
+import { listMediaFiles } from '../../support/mediaFiles';
 import {
   createDraft,
   createJpeg,
   createMemoryInStatus,
   listNearby,
   uploadMedia,
-} from '../support/memoryActions';
-import { startReplica } from '../support/testBackend';
+} from '../../support/memoryActions';
+import { startReplica } from '../../support/testBackend';
 
 const { backend, owner, moderator, getMemory, expectNoChange } = await setUpMediaBackend();
 const ownerOnReplica = (await startReplica(backend)).connectAs(owner);
