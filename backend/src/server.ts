@@ -14,7 +14,8 @@ import { createUnknownRouteError, sendErrorReply } from './http/errorHandler';
 import { registerGracefulClose } from './http/gracefulClose';
 import { healthRoutes } from './http/healthRoutes';
 import { buildLoggerOptions, registerRequestLog } from './http/logging';
-import { mediaRoutes } from './media/mediaRoutes';
+import { fileRoutes } from './media/fileRoutes';
+import { itemRoutes } from './media/itemRoutes';
 import { nearbyRoutes } from './memories/nearbyRoutes';
 import { ownerRoutes } from './memories/ownerRoutes';
 import { readRoutes } from './memories/readRoutes';
@@ -34,7 +35,8 @@ export const ROUTE_PLUGINS = [
   nearbyRoutes,
   readRoutes,
   ownerRoutes,
-  mediaRoutes,
+  itemRoutes,
+  fileRoutes,
   queueRoutes,
   decisionRoutes,
   reportRoutes,

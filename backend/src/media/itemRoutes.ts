@@ -33,7 +33,7 @@ export const itemRoutes: RoutePlugin = (server, dependencies, done) => {
     {
       config,
       schema: {
-        summary: 'Add an item to an own memory',
+        summary: 'Add an item to a memory, as its owner',
         description:
           'The body is multipart/form-data: `id`, `kind`, an optional `sortOrder`, then `file`, or `textContent` for a text item. A repeated `id` changes nothing and returns the stored item with 200.',
         params: idParamsSchema,
