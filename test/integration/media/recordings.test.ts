@@ -170,6 +170,7 @@ for (const [name, kind, file, expectedMessage] of [
   ['an unplayable video codec', 'video', readMediaFixture('mpeg4.mp4'), 'H.264'],
   ['an unplayable audio codec', 'audio', readMediaFixture('lossless.m4a'), 'AAC'],
   ['an ADPCM WAV', 'audio', readMediaFixture('tone.wav').fill(0x11, 20, 21), 'AAC'],
+  ['a 64-bit WAV', 'audio', readMediaFixture('tone.wav').fill(3, 20, 21).fill(64, 34, 35), 'AAC'],
   ['a video that would lose a sound track', 'video', readMediaFixture('two-sounds.mov'), 'AAC'],
   [
     'a video cut after its index',

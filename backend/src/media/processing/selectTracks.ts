@@ -13,7 +13,10 @@ import {
 } from './rejections';
 
 const PLAYABLE_VIDEO_CODECS = new Set<string | null>(['avc', 'hevc']);
-const PCM_CODECS = new Set<string | null>(PCM_AUDIO_CODECS);
+/** Not every player decodes 64-bit floating-point samples. */
+const PCM_CODECS = new Set<string | null>(
+  PCM_AUDIO_CODECS.filter((codec) => !codec.startsWith('pcm-f64')),
+);
 const PLAYABLE_AUDIO_CODECS = new Set(['aac', 'mp3', 'opus', 'flac', ...PCM_CODECS]);
 /** Recent iPhones record this spatial track beside an AAC track of the same sound. */
 const SPATIAL_AUDIO_CODEC_ID = 'apac';
