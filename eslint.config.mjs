@@ -53,10 +53,14 @@ export default defineConfig(
   {
     languageOptions: { parserOptions: { projectService: true } },
     plugins: { import: importPlugin },
-    settings: { 'import/resolver': { typescript: { project: 'tsconfig.json' } } },
+    settings: {
+      'import/internal-regex': '^@/',
+      'import/resolver': { typescript: { project: 'tsconfig.json' } },
+    },
     rules: {
       eqeqeq: 'error',
       'import/no-duplicates': 'error',
+      'import/no-extraneous-dependencies': 'error',
       'import/no-restricted-paths': ['error', { zones: IMPORT_ZONES }],
       '@typescript-eslint/consistent-type-imports': ['error', { fixStyle: 'inline-type-imports' }],
       '@typescript-eslint/no-import-type-side-effects': 'error',
@@ -69,6 +73,11 @@ export default defineConfig(
   {
     files: ['{app,src,dev/web,dev/phone}/**/*.{ts,tsx}'],
     extends: [reactHooks.configs.flat.recommended],
+  },
+  {
+    // The dev entry points bundle the app, and so share its dependencies.
+    files: ['dev/{web,phone}/**/*.{ts,tsx}'],
+    rules: { 'import/no-extraneous-dependencies': ['error', { packageDir: ['.', 'dev/web'] }] },
   },
   {
     files: ['test/**', '**/*.{js,cjs,mjs}'],
