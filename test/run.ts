@@ -1,12 +1,13 @@
 // Runs the suites named as arguments, or all of them, and prints one total.
 import 'dotenv/config';
 
+import { spawnSync } from 'node:child_process';
 import os from 'node:os';
 import { finished } from 'node:stream/promises';
 import { run } from 'node:test';
 import { spec } from 'node:test/reporters';
+import { fileURLToPath } from 'node:url';
 
-import jest from 'jest';
 import { globSync } from 'tinyglobby';
 
 import { exitWithError } from '../backend/src/operatorError';
@@ -14,16 +15,21 @@ import { buildPreview } from './e2e/support/buildPreview';
 import { createTestDatabase } from './support/testDatabase';
 
 /** Jest runs `native`, and Node's runner the others. The slowest files start first. */
-const SUITE_NAMES = ['native', 'e2e', 'release', 'integration', 'contract', 'unit'];
+const SUITE_NAMES = ['e2e', 'release', 'integration', 'contract', 'unit', 'native'];
 /** More files at once could exhaust PostgreSQL's default of 100 connections. */
 const MAX_CONCURRENCY = 4;
 const FILE_TIMEOUT_MS = 10 * 60_000;
 
 const counts = { passed: 0, failed: 0, skipped: 0 };
 
-async function runJestSuite() {
-  process.env.NODE_ENV = 'test';
-  const { results } = await jest.runCLI({ maxWorkers: os.availableParallelism() }, ['.']);
+function runJestSuite() {
+  const jestPath = fileURLToPath(import.meta.resolve('jest/bin/jest'));
+  const { stdout } = spawnSync(
+    process.execPath,
+    [jestPath, '--json', `--maxWorkers=${Math.min(MAX_CONCURRENCY, os.availableParallelism())}`],
+    { stdio: ['ignore', 'pipe', 'inherit'], encoding: 'utf8', maxBuffer: Infinity },
+  );
+  const results = JSON.parse(stdout);
   counts.passed += results.numPassedTests;
   counts.skipped += results.numPendingTests;
   counts.failed += Math.max(
@@ -61,7 +67,7 @@ await createTestDatabase().then((database) => database.drop(), exitWithError);
 if (names.includes('e2e')) await buildPreview();
 
 await runNodeSuites(names.filter((name) => name !== 'native'));
-if (names.includes('native')) await runJestSuite();
+if (names.includes('native')) runJestSuite();
 
 if (counts.skipped > 0) console.log(`\n${counts.skipped} skipped; each gives its reason above.`);
 console.log(`${counts.passed} passed, ${counts.failed} failed`);
