@@ -47,9 +47,8 @@ export function NearbyMapScreen() {
   const [topInset, setTopInset] = useState(safeArea.top);
   const [lowFraction] = SHEET_SNAP_FRACTIONS;
   const [listHeightFraction, setListHeightFraction] = useState<number>(lowFraction);
-  const [footerTopY, setFooterTopY] = useState<number | null>(null);
-  const footerHeight = footerTopY === null ? screenHeight * lowFraction : screenHeight - footerTopY;
-  const sheetHeight = selectedMemory ? footerHeight : screenHeight * listHeightFraction;
+  const [footerHeight, setFooterHeight] = useState<number | null>(null);
+  const sheetHeight = (selectedMemory && footerHeight) ?? screenHeight * listHeightFraction;
   const insets = limitInsets({ top: topInset, bottom: sheetHeight }, screenHeight);
   const viewport = useMapViewport({
     nearbyList,
@@ -101,7 +100,7 @@ export function NearbyMapScreen() {
           group={selectedGroup}
           distanceM={distanceM}
           isRouteShown={isRouteShown}
-          onSettle={setFooterTopY}
+          onHeightChange={setFooterHeight}
         />
       )}
     </View>

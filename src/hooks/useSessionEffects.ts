@@ -16,7 +16,6 @@ import { useSessionGuard } from './useSessionGuard';
 export function useSessionEffects() {
   const navigation = useNavigation();
   const { api, services, sessionStore } = useRuntime();
-  const isSignedIn = useSessionState((state) => state.token !== null);
   const expiredEmail = useSessionState((state) => state.expiredEmail);
 
   useEffect(
@@ -34,7 +33,7 @@ export function useSessionEffects() {
 
   useQuery({
     queryKey: queryKeys.profile,
-    enabled: useSessionGuard(isSignedIn),
+    enabled: useSessionGuard(),
     queryFn: async () => {
       const profile = await api.getProfile();
       sessionStore.getState().setProfile(profile);

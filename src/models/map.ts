@@ -33,7 +33,10 @@ export type MapOverlayLayer = { id: string } & (
       paint: { 'line-color': string; 'line-width': number; 'line-dasharray'?: number[] };
     }
   | { type: 'fill'; paint: { 'fill-color': string; 'fill-opacity': number } }
-  | { type: 'circle'; paint: { 'circle-color': string; 'circle-radius': number } }
+  | {
+      type: 'circle';
+      paint: { 'circle-color': string; 'circle-radius': number; 'circle-opacity'?: number };
+    }
 );
 
 export interface MapOverlay {

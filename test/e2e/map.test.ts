@@ -103,7 +103,7 @@ test('the footer closes when its memory is withdrawn, but not when it is merely 
 test('memories at the same spot can each be selected from their shared pin', async () => {
   const titles = ['First', 'Second', 'Third'];
   for (const title of titles) await app.createMemory({ title });
-  const { page } = await app.openPage();
+  const { page, simulator } = await app.openPage();
   await page.getByRole('button', { name: /and 2 more$/ }).click();
   const selectedTitles = [];
   for (const number of [1, 2, 3]) {
@@ -112,6 +112,16 @@ test('memories at the same spot can each be selected from their shared pin', asy
     await page.getByRole('button', { name: 'Next memory here' }).click();
   }
   assert.deepEqual(selectedTitles.sort(), titles);
+
+  // The map's controls stay above a footer that grows.
+  await simulator.setOnline(false);
+  await getFooter(page).getByText('Internet connection required').waitFor();
+  await waitUntil(async () => {
+    const button = await page.getByRole('button', { name: 'Show my position' }).boundingBox();
+    const footer = await getFooter(page).boundingBox();
+    const screen = await page.getByTestId('map-screen').boundingBox();
+    return screen.height - footer.height - (button.y + button.height) > 30;
+  });
 });
 
 test('the route follows the user on one request, and gives way to the camera icon', async () => {

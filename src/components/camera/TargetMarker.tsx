@@ -1,4 +1,4 @@
-import Animated, { clamp, useAnimatedStyle } from 'react-native-reanimated';
+import Animated, { clamp, useAnimatedStyle, withTiming } from 'react-native-reanimated';
 
 import { AppText, Touchable } from '@/components/common';
 import { space } from '@/constants/theme';
@@ -17,6 +17,7 @@ import { SpotAnchor } from './SpotAnchor';
 
 const LABEL_WIDTH = 232;
 const ANCHOR_HEIGHT = 300;
+const LABEL_FADE = { duration: 120 };
 const MAX_LABEL_SHIFT = LABEL_WIDTH / 2 - space.lg;
 
 interface TargetMarkerProps {
@@ -39,9 +40,9 @@ export function TargetMarker({ sighting, aim, viewport, onPress }: TargetMarkerP
     const currentPose = pose.get();
     const x = (currentPose && projectBearing(bearingDeg.get(), currentPose, viewport))?.x ?? 0;
     const shift = clamp(x, -maxLabelOffset, maxLabelOffset) - x;
-    const overflow = Math.abs(x) - viewport.width / 2;
+    const isOnScreen = Math.abs(x) <= viewport.width / 2;
     return {
-      opacity: clamp(1 - overflow / (DWELL_RING_SIZE / 4), 0, 1),
+      opacity: withTiming(isOnScreen ? 1 : 0, LABEL_FADE),
       transform: [{ translateX: clamp(shift, -MAX_LABEL_SHIFT, MAX_LABEL_SHIFT) }],
     };
   });

@@ -41,6 +41,7 @@ const styles = StyleSheet.create({
   pill: {
     alignSelf: 'stretch',
     minHeight: sizes.touchTarget + space.md,
+    borderWidth: 0,
     backgroundColor: themes.hud.colors.neutral,
   },
   toast: { paddingHorizontal: space.sm },

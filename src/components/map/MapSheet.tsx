@@ -9,6 +9,9 @@ import { OVERLAY_MAX_FONT_SCALE, radii, space } from '@/constants/theme';
 import { FontScaleCapContext } from '@/contexts/AppearanceContext';
 import { defineStyles } from '@/hooks/usePalette';
 
+const INDICATOR_HEIGHT = 5;
+export const SHEET_HANDLE_HEIGHT = INDICATOR_HEIGHT + 2 * space.sm;
+
 function SheetBackground({ style }: BottomSheetBackgroundProps) {
   const styles = useStyles();
   return <BlurPanel style={[style, styles.background]} />;
@@ -42,5 +45,10 @@ const useStyles = defineStyles(({ colors }) => ({
     pointerEvents: 'none',
   },
   handle: { paddingVertical: space.sm },
-  handleIndicator: { width: 36, height: 5, opacity: 0.4, backgroundColor: colors.textSecondary },
+  handleIndicator: {
+    width: 36,
+    height: INDICATOR_HEIGHT,
+    opacity: 0.4,
+    backgroundColor: colors.textSecondary,
+  },
 }));

@@ -19,7 +19,7 @@ import { useIsOffline } from '@/hooks/useNearbyQuery';
 import type { PinGroup } from '@/services/map/nearbyMemories';
 import { formatMetricDistance, joinDetails } from '@/utils/format';
 
-import { MapSheet } from './MapSheet';
+import { MapSheet, SHEET_HANDLE_HEIGHT } from './MapSheet';
 import { SpotPager } from './SpotPager';
 
 const BAND_BUTTONS: Record<DistanceBand, { label: string; icon: IconName }> = {
@@ -41,8 +41,8 @@ interface MemoryFooterProps {
   distanceM: number | null;
   /** The footer shrinks to leave the map to the route. */
   isRouteShown: boolean;
-  /** The footer came to rest with its top edge at `topY`. */
-  onSettle: (topY: number) => void;
+  /** Also called for a change of content, which the sheet's `onChange` does not report. */
+  onHeightChange: (height: number) => void;
 }
 
 /** The selected memory, with the one action that its distance band allows. */
@@ -51,7 +51,7 @@ export function MemoryFooter({
   group,
   distanceM,
   isRouteShown,
-  onSettle,
+  onHeightChange,
 }: MemoryFooterProps) {
   const navigation = useNavigation();
   const selectMemory = useMapState((state) => state.selectMemory);
@@ -64,12 +64,14 @@ export function MemoryFooter({
   useBackButton(true, isRouteShown ? () => setRouteRequested(false) : closeFooter);
 
   return (
-    <MapSheet
-      enablePanDownToClose
-      onClose={closeFooter}
-      onChange={(_index, topY) => onSettle(topY)}
-    >
-      <BottomSheetView testID="memory-footer" style={styles.footer}>
+    <MapSheet enablePanDownToClose onClose={closeFooter}>
+      <BottomSheetView
+        testID="memory-footer"
+        style={styles.footer}
+        onLayout={({ nativeEvent: { layout } }) => {
+          if (layout.height > 0) onHeightChange(layout.height + SHEET_HANDLE_HEIGHT);
+        }}
+      >
         <View style={styles.header}>
           <View style={styles.summary}>
             <AppText role="heading" variant="subheading" numberOfLines={isRouteShown ? 1 : 3}>

@@ -68,6 +68,12 @@ export function buildPositionOverlays(
       id: 'position',
       geometry: fix && { type: 'Point', coordinates: toLngLat(fix) },
       layers: [
+        // Wider than a pin, so that the position stays visible under one.
+        {
+          id: 'position-halo',
+          type: 'circle',
+          paint: { 'circle-color': colors.position, 'circle-radius': 28, 'circle-opacity': 0.16 },
+        },
         {
           id: 'position-outline',
           type: 'circle',

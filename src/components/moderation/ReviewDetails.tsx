@@ -74,6 +74,6 @@ export function ReviewDetails({ latest, listedStatus }: ReviewDetailsProps) {
 const styles = StyleSheet.create({
   content: { paddingTop: space.sm, paddingBottom: space.lg },
   preview: { gap: space.sm },
-  summary: { flexDirection: 'row', gap: space.sm, paddingHorizontal: space.md },
+  summary: { flexDirection: 'row', paddingEnd: space.md },
   summaryText: { flex: 1 },
 });

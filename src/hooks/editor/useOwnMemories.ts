@@ -22,7 +22,7 @@ export function useOwnMemories() {
   const { error, refetch } = useQuery({
     queryKey: queryKeys.ownMemories,
     queryFn: ({ signal }) => draftService.loadServerMemories(signal),
-    enabled: useSessionGuard(isFocused && profileId !== undefined),
+    enabled: useSessionGuard(isFocused),
     refetchInterval: POLL_INTERVAL_MS,
   });
 
