@@ -13,6 +13,7 @@ import { useMeasuredSize } from '@/hooks/content/useMeasuredSize';
 import type { PanelContent } from '@/models/content';
 
 import { ItemPage } from './ItemPage';
+import { IsPageVisibleContext } from './ItemState';
 import { PageTabs } from './PageTabs';
 
 const SWIPE_SLOP = 12;
@@ -106,7 +107,11 @@ export function ItemCarousel({ content, isOverCamera, isHidden }: ItemCarouselPr
             progress={progress}
             onConfigurePanGesture={configureSwipe}
             style={{ position: 'absolute', ...pageSize }}
-            renderItem={({ index }) => <View style={styles.page}>{renderPage(index)}</View>}
+            renderItem={({ index }) => (
+              <IsPageVisibleContext value={index === activeIndex && !isHidden}>
+                <View style={styles.page}>{renderPage(index)}</View>
+              </IsPageVisibleContext>
+            )}
           />
         )}
       </View>

@@ -1,12 +1,17 @@
 import { MEDIA_KIND_NOUNS, type MediaKind } from '@thenabouts/domain';
-import type { PropsWithChildren } from 'react';
+import { createContext, use, type PropsWithChildren } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { BlurPanel, LoadingView, StateView } from '@/components/common';
 import { INTERNET_REQUIRED_MESSAGE } from '@/constants/messages';
 import { space } from '@/constants/theme';
+import { useVoiceOverAlert } from '@/hooks/useVoiceOverAlert';
 
-function StateCard({ children }: PropsWithChildren) {
+/** Pages that are out of view stay mounted, and must announce nothing. */
+export const IsPageVisibleContext = createContext(false);
+
+function StateCard({ alertText, children }: PropsWithChildren<{ alertText?: string }>) {
+  useVoiceOverAlert(use(IsPageVisibleContext) ? alertText : null);
   return (
     <View style={styles.page}>
       <BlurPanel aria-live="polite" style={styles.card}>
@@ -26,7 +31,7 @@ export function ItemLoading({ kind }: { kind: MediaKind }) {
 
 export function ItemOffline({ kind }: { kind: MediaKind }) {
   return (
-    <StateCard>
+    <StateCard alertText={INTERNET_REQUIRED_MESSAGE}>
       <StateView
         isCompact
         title={INTERNET_REQUIRED_MESSAGE}
@@ -37,11 +42,12 @@ export function ItemOffline({ kind }: { kind: MediaKind }) {
 }
 
 export function ItemFailure({ kind, onRetry }: { kind: MediaKind; onRetry: () => void }) {
+  const title = `This ${MEDIA_KIND_NOUNS[kind]} didn’t load`;
   return (
-    <StateCard>
+    <StateCard alertText={title}>
       <StateView
         isCompact
-        title={`This ${MEDIA_KIND_NOUNS[kind]} didn’t load`}
+        title={title}
         action={{ label: 'Retry', icon: 'refresh', isCompact: true, onPress: onRetry }}
       />
     </StateCard>
