@@ -8,6 +8,14 @@ const setSecurityHeaders = helmet({
     useDefaults: false,
     directives: { defaultSrc: "'none'", styleSrc: "'unsafe-inline'", frameAncestors: "'none'" },
   },
+  // These concern scripts, retired browsers or what the policy covers, and would add to every reply.
+  crossOriginOpenerPolicy: false,
+  originAgentCluster: false,
+  xDnsPrefetchControl: false,
+  xDownloadOptions: false,
+  xFrameOptions: false,
+  xPermittedCrossDomainPolicies: false,
+  xXssProtection: false,
 });
 
 /** Sets the security and cache headers of every reply. A route may override them. */

@@ -12,9 +12,10 @@ import { computePlanarRadius, projectPosition } from './nearbyProjection';
 
 /** Order in the plane differs so little from true order that this many extra rows cover it. */
 const EXTRA_CANDIDATE_COUNT = 2;
-const COLUMNS = 'id, title, lat, lng, place_label, era_year, media_kinds';
+/** Splitting text is faster than the driver's array parser. */
+const COLUMNS = `id, title, lat, lng, place_label, era_year, array_to_string(media_kinds, ',')`;
 
-type NearbyRow = [string, string, number, number, string | null, number | null, MediaKind[]];
+type NearbyRow = [string, string, number, number, string | null, number | null, string];
 
 /** The constant inner limit lets PostgreSQL reuse one plan for every request. */
 const NEAREST_IN_PLANE = {
@@ -22,7 +23,7 @@ const NEAREST_IN_PLANE = {
   text: `
     select ${COLUMNS}
     from (
-      select ${COLUMNS}, position <-> point($1, $2) as planar_distance
+      select *, position <-> point($1, $2) as planar_distance
       from memories
       where status = 'active'
       order by planar_distance
@@ -51,7 +52,8 @@ async function selectMemories(
   center: Coordinates,
 ): Promise<NearbyMemory[]> {
   const { rows } = await database.pool.query<NearbyRow>({ name, text, values, rowMode: 'array' });
-  return rows.map(([id, title, lat, lng, placeLabel, eraYear, mediaKinds]) => {
+  return rows.map(([id, title, lat, lng, placeLabel, eraYear, joinedKinds]) => {
+    const mediaKinds = joinedKinds.split(',') as MediaKind[];
     const distanceM = computeDistanceM(center, { lat, lng });
     return { id, title, lat, lng, placeLabel, eraYear, mediaKinds, distanceM };
   });

@@ -41,6 +41,8 @@ export const readRoutes: RoutePlugin = (server, dependencies, done) => {
         summary: 'List the caller’s memories, last changed first',
         response: { 200: memorySchema.array() },
       },
+      // The list is not paged, and validating a long one would take a quarter of the request's time.
+      serializerCompiler: () => JSON.stringify,
     },
     async (request) => {
       const owner = requireProfile(request);
