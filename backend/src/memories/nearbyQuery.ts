@@ -34,12 +34,13 @@ const NEAREST_IN_PLANE = {
 };
 
 /** Orders by the haversine. Adding a full turn keeps a tiny angle from an underflow error. */
-const NEAREST_IN_CIRCLE = {
-  name: 'listMemoriesNearestInCircle',
+const NEAREST_IN_BOX = {
+  name: 'listMemoriesNearestInBox',
   text: `
     select ${COLUMNS}
     from memories
-    where status = 'active' and position <@ circle(point($1, $2), $3)
+    where status = 'active'
+      and position <@ box(point($1::float8 - $3, $2::float8 - $3), point($1 + $3, $2 + $3))
     order by
       sind((lat - $4 + 360) / 2) ^ 2 + cosd(lat) * cosd($4) * sind((lng - $5 + 360) / 2) ^ 2
     limit $6`,
@@ -69,7 +70,7 @@ function keepNearest(memories: NearbyMemory[], { radiusM, limit }: NearbyQuery):
 /**
  * The nearest active memories within `radiusM`, by haversine distance. The nearest ones in the plane
  * are the answer if they reach beyond the circle that holds every contender. Otherwise, as with
- * many memories at one spot, a second statement orders all memories in that circle.
+ * many memories at one spot, a second statement orders all memories in that circle's box.
  */
 export async function listNearbyMemories(
   database: Database,
@@ -93,5 +94,5 @@ export async function listNearbyMemories(
   if (Math.hypot(lastPosition.x - x, lastPosition.y - y) > planarRadius) return nearest;
 
   const values = [x, y, planarRadius, lat, lng, limit];
-  return keepNearest(await selectMemories(database, NEAREST_IN_CIRCLE, values, query), query);
+  return keepNearest(await selectMemories(database, NEAREST_IN_BOX, values, query), query);
 }

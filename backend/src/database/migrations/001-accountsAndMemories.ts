@@ -60,7 +60,7 @@ export async function up(database: Kysely<unknown>): Promise<void> {
       last_reviewed_snapshot jsonb,
       check (status <> 'pending' or submitted_at is not null)
     );
-    create index memories_nearby_index on memories using gist (position) where status = 'active';
+    create index memories_nearby_index on memories using spgist (position) where status = 'active';
     create index memories_queue_index on memories (submitted_at, id) where status = 'pending';
     create index memories_owner_index on memories (owner_id);
 
