@@ -64,7 +64,8 @@ body > div:not([id], [class]) {
   pointer-events: none;
 }
 
-.phone-screen:has([data-testid='camera-screen'], .camera-preview) + .system-layer {
+.phone-screen:has([data-testid='camera-screen'], .camera-preview) + .system-layer,
+body:has([aria-modal] [data-testid='content-panel']) .system-layer {
   color: white;
 }
 
