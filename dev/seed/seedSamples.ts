@@ -31,7 +31,7 @@ const SAMPLE_NOTICE = 'This is a sample memory of an imaginary town.';
 const MAX_EVENT_INTERVAL_MS = 5.3 * HOUR_MS;
 
 /** The fixed id of the sample at `index` of `SAMPLE_MEMORIES`. */
-export function getSampleId(index: number): string {
+function getSampleId(index: number): string {
   return `00000000-0000-4000-8000-${String(index + 1).padStart(12, '0')}`;
 }
 

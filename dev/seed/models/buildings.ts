@@ -111,7 +111,7 @@ function addShopfront(mesh: Mesh, width: number, random: Random): void {
   if (random() < 0.65) addAwning(mesh, paint, [0.4, 3.1, -0.2], width - 0.8, 1.5);
 }
 
-export function addHouse(mesh: Mesh, width: number, upperFloorCount: number, random: Random): void {
+function addHouse(mesh: Mesh, width: number, upperFloorCount: number, random: Random): void {
   const height = 4.2 + upperFloorCount * 2.9 + random() * 0.8;
   mesh.addBox(pickRandom(random, WALLS), [0, 0, 0], [width, height, 9]);
   addRoof(mesh, pickRandom(random, [SLATE, ROOF_TILES]), [width, height, 9], 4);

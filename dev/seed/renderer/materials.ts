@@ -14,7 +14,7 @@ export interface Material {
 }
 
 /** Converts an sRGB colour such as 0xffcc88 to linear light. */
-export function decodeColor(hex: number): Rgb {
+function decodeColor(hex: number): Rgb {
   const decodeChannel = (shift: number) => (((hex >> shift) & 255) / 255) ** 2.2;
   return [decodeChannel(16), decodeChannel(8), decodeChannel(0)];
 }
