@@ -10,7 +10,6 @@ import { extractSignInCode } from '../support/smtpSink';
 import { setUpApp } from './support/app';
 import {
   attachFile,
-  closeEditor,
   confirmDialog,
   createPhotoPayload,
   editOwnMemory,
@@ -22,6 +21,7 @@ import {
   openNewMemory,
   openOwnMemory,
   saveChanges,
+  saveDraft,
   submitMemory,
   waitForOwnMemory,
 } from './support/editorActions';
@@ -57,7 +57,8 @@ test('an offline draft survives a kill, is hidden from other profiles, and resum
   await editOwnMemory(page, 'Untitled memory');
   await fillMemory(page, { title: TITLE });
   await getEditorButton(page, 'Retry').waitFor();
-  await closeEditor(page);
+  await saveDraft(page);
+  await getOwnMemoryRow(page, TITLE).getByText('Draft', { exact: true }).waitFor();
   const unsentBadge = getOwnMemoryRow(page, TITLE).getByText('Not sent yet');
   await unsentBadge.waitFor();
 
