@@ -14,7 +14,7 @@ export function AccountScreen() {
       <ScreenContent>
         {profile ? (
           <Fragment key={profile.id}>
-            <DisplayNameForm profile={profile} />
+            <DisplayNameForm />
             <AccountActions profile={profile} />
           </Fragment>
         ) : (

@@ -1,23 +1,20 @@
-import { displayNameSchema, TEXT_LIMITS, type Profile } from '@thenabouts/domain';
-import { useState } from 'react';
+import { TEXT_LIMITS } from '@thenabouts/domain';
 
 import { GroupedList, PillButton, TextField } from '@/components/common';
-import { useDisplayNameMutation } from '@/hooks/useDisplayNameMutation';
+import { useDisplayNameField } from '@/hooks/useDisplayNameField';
 import { useFlashToast } from '@/hooks/useFlashToast';
 import { getErrorMessage } from '@/services/api/apiError';
 
-export function DisplayNameForm({ profile }: { profile: Profile }) {
+export function DisplayNameForm() {
   const showToast = useFlashToast();
-  const mutation = useDisplayNameMutation();
-  const [editedName, setEditedName] = useState<string | null>(null);
-  const name = editedName ?? profile.displayName;
-  const parsedName = displayNameSchema.safeParse(name);
+  const { value, validName, validationMessage, isChanged, setEditedName, mutation } =
+    useDisplayNameField();
 
   function saveName() {
-    if (!parsedName.success) return;
-    mutation.mutate(parsedName.data, {
+    if (validName === undefined) return;
+    mutation.mutate(validName, {
       onSuccess: () => {
-        setEditedName((current) => (current === name ? null : current));
+        setEditedName((current) => (current === value ? null : current));
         showToast('Name saved', 'success');
       },
     });
@@ -31,18 +28,15 @@ export function DisplayNameForm({ profile }: { profile: Profile }) {
         autoComplete="name"
         enterKeyHint="done"
         lengthLimit={TEXT_LIMITS.displayName.max}
-        value={name}
-        errorMessage={
-          parsedName.error?.issues[0]?.message ??
-          (mutation.error && getErrorMessage(mutation.error))
-        }
+        value={value}
+        errorMessage={validationMessage ?? (mutation.error && getErrorMessage(mutation.error))}
         onChangeText={setEditedName}
         onSubmitEditing={saveName}
       />
-      {parsedName.data !== profile.displayName && (
+      {isChanged && (
         <PillButton
           label="Save name"
-          disabled={!parsedName.success}
+          disabled={validName === undefined}
           isBusy={mutation.isPending}
           onPress={saveName}
         />

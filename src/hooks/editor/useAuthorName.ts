@@ -1,30 +1,23 @@
-import { displayNameSchema } from '@thenabouts/domain';
-import { useState } from 'react';
-
 import { getErrorMessage } from '@/services/api/apiError';
 
-import { useSessionState } from '../useAppStores';
-import { useDisplayNameMutation } from '../useDisplayNameMutation';
+import { useDisplayNameField } from '../useDisplayNameField';
 
 export type AuthorName = ReturnType<typeof useAuthorName>;
 
-/** The profile's display name as a form field. */
+/** The display name in the editor, which saves it as a step of other actions. */
 export function useAuthorName() {
-  const savedName = useSessionState((state) => state.profile?.displayName);
-  const mutation = useDisplayNameMutation();
-  const [editedName, setEditedName] = useState<string | null>(null);
-  const value = editedName ?? savedName ?? '';
-  const { data: name, error } = displayNameSchema.safeParse(value);
+  const { value, validName, validationMessage, isChanged, setEditedName, mutation } =
+    useDisplayNameField();
 
   return {
     value,
-    validName: name,
+    validName,
     setValue: setEditedName,
-    validationMessage: error?.issues[0]?.message ?? null,
-    saveErrorMessage: mutation.error && name !== savedName ? getErrorMessage(mutation.error) : null,
+    validationMessage,
+    saveErrorMessage: mutation.error && isChanged ? getErrorMessage(mutation.error) : null,
     /** Does nothing for an invalid or unchanged name. Rejects with `ApiError`. */
     saveName: async () => {
-      if (name !== undefined && name !== savedName) await mutation.mutateAsync(name);
+      if (validName !== undefined && isChanged) await mutation.mutateAsync(validName);
     },
   };
 }
