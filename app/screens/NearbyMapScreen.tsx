@@ -17,6 +17,7 @@ import { useNearbyRefresh } from '@/hooks/map/useNearbyRefresh';
 import { useSelectedMemory } from '@/hooks/map/useSelectedMemory';
 import { useWalkingRoute } from '@/hooks/map/useWalkingRoute';
 import { useLocationState, useMapState } from '@/hooks/useAppStores';
+import { useMeasuredSize } from '@/hooks/useMeasuredSize';
 import { groupBySpot } from '@/services/map/nearbyMemories';
 import { limitInsets } from '@/services/map/viewport';
 
@@ -43,7 +44,8 @@ export function NearbyMapScreen() {
   const isCurrentTab = useNavigationState(({ routes, index }) => routes[index]?.name === 'Map');
   useHeadingWarmUp(isCurrentTab ? distanceM : null);
 
-  const [screenHeight, setScreenHeight] = useState(0);
+  const [screenSize, handleLayout] = useMeasuredSize();
+  const screenHeight = screenSize?.height ?? 0;
   const [topInset, setTopInset] = useState(safeArea.top);
   const [lowFraction] = SHEET_SNAP_FRACTIONS;
   const [listHeightFraction, setListHeightFraction] = useState<number>(lowFraction);
@@ -58,13 +60,7 @@ export function NearbyMapScreen() {
   });
 
   return (
-    <View
-      testID="map-screen"
-      style={styles.screen}
-      onLayout={({ nativeEvent }) =>
-        setScreenHeight((height) => nativeEvent.layout.height || height)
-      }
-    >
+    <View testID="map-screen" style={styles.screen} onLayout={handleLayout}>
       <MemoryMap
         viewport={viewport}
         insets={insets}

@@ -9,7 +9,7 @@ import {
 import { scheduleOnRN } from 'react-native-worklets';
 
 import { space } from '@/constants/theme';
-import { useMeasuredSize } from '@/hooks/content/useMeasuredSize';
+import { useMeasuredSize } from '@/hooks/useMeasuredSize';
 import type { PanelContent } from '@/models/content';
 
 import { ItemPage } from './ItemPage';

@@ -5,7 +5,7 @@ import { useSharedValue } from 'react-native-reanimated';
 import { AppText, BlurPanel } from '@/components/common';
 import { space } from '@/constants/theme';
 import { useDecodedImage } from '@/hooks/content/useDecodedImage';
-import { useMeasuredSize } from '@/hooks/content/useMeasuredSize';
+import { useMeasuredSize } from '@/hooks/useMeasuredSize';
 import type { ZoomState } from '@/hooks/content/useZoomGesture';
 
 import { ItemFailure, ItemLoading } from './ItemState';

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText, BlurPanel, Icon, Touchable } from '@/components/common';
 import { sizes, space, textVariants } from '@/constants/theme';
-import { useMeasuredSize } from '@/hooks/content/useMeasuredSize';
+import { useMeasuredSize } from '@/hooks/useMeasuredSize';
 
 import { ScrollingText } from './ScrollingText';
 

@@ -11,7 +11,7 @@ import Animated, {
 import { scheduleOnRN } from 'react-native-worklets';
 
 import { radii, shadows, sizes } from '@/constants/theme';
-import { useMeasuredSize } from '@/hooks/content/useMeasuredSize';
+import { useMeasuredSize } from '@/hooks/useMeasuredSize';
 import { defineStyles } from '@/hooks/usePalette';
 
 const THUMB_SIZE = 20;

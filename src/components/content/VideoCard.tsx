@@ -2,7 +2,7 @@ import { VideoView } from 'expo-video';
 import { View } from 'react-native';
 
 import { BlurPanel } from '@/components/common';
-import { useMeasuredSize } from '@/hooks/content/useMeasuredSize';
+import { useMeasuredSize } from '@/hooks/useMeasuredSize';
 import { usePlaybackSession, type PlaybackSession } from '@/hooks/content/usePlaybackSession';
 import { useVideoPlayback } from '@/hooks/content/useVideoPlayback';
 import { defineStyles } from '@/hooks/usePalette';
