@@ -2,7 +2,7 @@ import { spawn, type ChildProcess, type SpawnOptions } from 'node:child_process'
 import { createRequire } from 'node:module';
 import path from 'node:path';
 
-const EXPO_CLI_PATH = createRequire(import.meta.url).resolve('expo/bin/cli');
+export const EXPO_CLI_PATH = createRequire(import.meta.url).resolve('expo/bin/cli');
 
 /** No network access, no DevTools download, and no file of the project rewritten. */
 const EXPO_ENVIRONMENT = {

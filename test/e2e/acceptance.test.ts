@@ -6,11 +6,11 @@ import path from 'node:path';
 import { test } from 'node:test';
 
 import { computeDistanceM, computePathLengthM, toCoordinates } from '@thenabouts/domain';
-import { globSync } from 'tinyglobby';
 
 import { DEFAULT_TOWN_CENTER } from '../../dev/town';
 import { importTownStreets } from '../../dev/town/importTownStreets';
 import { assertClose } from '../support/assertClose';
+import { listMediaFiles } from '../support/mediaFiles';
 import { createJpeg, listNearby } from '../support/memoryActions';
 import { waitUntil } from '../support/waitUntil';
 import { setUpApp } from './support/app';
@@ -29,7 +29,6 @@ const app = await setUpApp();
 const photo = await createJpeg({ width: 400, height: 300 });
 const media = [{ kind: 'image', file: photo }];
 const listPublicMemories = () => listNearby(app.backend.visitor, DEFAULT_TOWN_CENTER);
-const listMediaFiles = () => globSync('**', { cwd: app.backend.mediaDirectory });
 
 async function openWithSelection(content, pageOptions = {}) {
   const memory = await app.createMemory(content);
@@ -166,7 +165,7 @@ test('acceptance check 10: a 130 MB video is refused with the size limit', async
     .getByText('This video is too large. The size limit is 100 MB.')
     .waitFor();
   assert.equal(await page.getByTestId('media-item').count(), 0);
-  assert.deepEqual(listMediaFiles(), []);
+  assert.deepEqual(listMediaFiles(app.backend), []);
 });
 
 test('acceptance check 11: editing an active memory makes it pending again', async () => {
@@ -184,12 +183,12 @@ test('acceptance check 11: editing an active memory makes it pending again', asy
 
 test('acceptance check 12: deleting removes the memory, its pin and its files', async () => {
   const { page, memory } = await openWithSelection({ media }, { role: 'contributor' });
-  assert.notDeepEqual(listMediaFiles(), []);
+  assert.notDeepEqual(listMediaFiles(app.backend), []);
   await editor.openOwnMemory(page, memory.title);
   await editor.deleteMemory(page);
 
   await page.getByText("You haven't shared a memory yet.").waitFor();
-  assert.deepEqual(listMediaFiles(), []);
+  assert.deepEqual(listMediaFiles(app.backend), []);
   assert.equal((await fetch(memory.media[0].url)).status, 404);
   await page.getByTestId('tab-Map').click();
   await waitForEmptyMap(page);

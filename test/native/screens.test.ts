@@ -13,6 +13,7 @@ import {
   launchApp,
   MEMORY,
   MODERATOR,
+  pressButton,
   pressElement,
   settleScreen,
 } from './support/launchApp';
@@ -25,7 +26,6 @@ const HISTORY = [
 
 const addMotionListener = jest.spyOn(DeviceMotion, 'addListener');
 
-const pressButton = (name) => pressElement(screen.getByRole('button', { name }));
 const pressTestId = (testId) => pressElement(screen.getByTestId(testId));
 const countCameraViews = () => listNativeViews(/ExpoCamera/).length;
 

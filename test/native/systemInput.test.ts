@@ -10,7 +10,14 @@ import { SHEET_SNAP_FRACTIONS, space } from '@/constants/theme';
 import { createNetworkError } from '@/services/api/apiError';
 
 import { advanceTime } from './support/helpers';
-import { launchApp, MEMORY, MODERATOR, pressElement, settleScreen } from './support/launchApp';
+import {
+  launchApp,
+  MEMORY,
+  MODERATOR,
+  pressButton,
+  pressElement,
+  settleScreen,
+} from './support/launchApp';
 
 const SNAP_INDEX = { low: 0, high: 2 };
 
@@ -25,7 +32,6 @@ jest.spyOn(BackHandler, 'addEventListener').mockImplementation((_eventName, list
 
 const getSheetProps = () => screen.UNSAFE_getAllByType(BottomSheet.type)[0].props;
 const getSearchField = () => screen.getByLabelText('Search places');
-const pressButton = (name) => pressElement(screen.getByRole('button', { name }));
 
 /** Returns false if no listener handles the press, in which case Android closes the app. */
 async function pressBackButton() {

@@ -1,8 +1,7 @@
 import { execFile } from 'node:child_process';
-import { createRequire } from 'node:module';
 import { promisify } from 'node:util';
 
-const EXPO_CLI_PATH = createRequire(import.meta.url).resolve('expo/bin/cli');
+import { EXPO_CLI_PATH } from '../../dev/expoCli';
 
 /** Runs Expo CLI offline, with valid placeholder build settings unless `settings` overrides them. */
 export function runExpoCli(args: string[], cwd: string, settings: Record<string, string> = {}) {

@@ -119,3 +119,5 @@ export async function pressElement(element) {
   fireEvent.press(element, { stopPropagation: jest.fn() });
   await settleScreen();
 }
+
+export const pressButton = (name) => pressElement(screen.getByRole('button', { name }));
